@@ -1,0 +1,1 @@
+export type BackupErrorCode = 'archive_invalid' | 'passphrase_wrong';

@@ -1,0 +1,87 @@
+import type { ErrorInfo } from './appError';
+import type { JsonObject } from './json';
+import type { ModelParameters } from './provider';
+
+export type ChatErrorCode = never;
+
+/** An absent parameter uses the model's default. `systemPrompt` is added to the model's. */
+export type ChatOverrides = Partial<ModelParameters> & { systemPrompt?: string };
+
+export interface Chat {
+  id: string;
+  folderId: string | null;
+  title: string;
+  /** Can name a deleted model, which the chat shows as "Model missing". */
+  modelId: string | null;
+  characterId: string | null;
+  overrides: ChatOverrides;
+  searchOn: boolean;
+  ragOn: boolean;
+  toolsOn: boolean;
+  /** The last message of the branch that the chat shows. `null` until the first message. */
+  activeLeafId: string | null;
+  draftText: string;
+  isPinned: boolean;
+  createdAt: number;
+  updatedAt: number;
+}
+
+export type MessageRole = 'system' | 'user' | 'assistant' | 'tool';
+
+export type MessageState = 'pending' | 'streaming' | 'done' | 'error' | 'cancelled';
+
+export type FinishReason = 'stop' | 'length' | 'tool_calls' | 'content_filter';
+
+export interface ToolCall {
+  id: string;
+  /** The provider-safe alias under which the tool was offered to the model. */
+  name: string;
+  /** The arguments as the model wrote them, which can be invalid JSON. */
+  argumentsJson: string;
+}
+
+export interface WebCitation {
+  kind: 'web';
+  url: string;
+  title: string;
+}
+
+/** Stores its own `text`, so that it outlives its document. */
+export interface DocumentCitation {
+  kind: 'document';
+  documentId: string;
+  documentName: string;
+  pageNumber: number | null;
+  chunkOrdinal: number;
+  /** Cosine similarity to the query, or `null` for a keyword match. */
+  similarity: number | null;
+  text: string;
+}
+
+export type Citation = WebCitation | DocumentCitation;
+
+export interface Message {
+  id: string;
+  chatId: string;
+  parentId: string | null;
+  role: MessageRole;
+  content: string;
+  reasoning: string;
+  /** File paths relative to the data directory. */
+  images: string[];
+  toolCalls: ToolCall[] | null;
+  toolCallId: string | null;
+  citations: Citation[] | null;
+  /** Opaque values, such as thought signatures, that the provider needs back in later requests. */
+  providerMetadata: JsonObject | null;
+  state: MessageState;
+  error: ErrorInfo | null;
+  finishReason: FinishReason | null;
+  modelId: string | null;
+  modelName: string | null;
+  tokensIn: number | null;
+  tokensOut: number | null;
+  durationMs: number | null;
+  createdAt: number;
+  updatedAt: number;
+}

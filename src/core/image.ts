@@ -1,0 +1,12 @@
+export type ImageErrorCode = never;
+
+export interface GeneratedImage {
+  id: string;
+  chatId: string | null;
+  modelId: string;
+  prompt: string;
+  path: string;
+  width: number;
+  height: number;
+  createdAt: number;
+}

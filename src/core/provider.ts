@@ -1,0 +1,68 @@
+import type { ErrorInfo } from './appError';
+import type { ConnectionStatus } from './http';
+import type { JsonObject } from './json';
+
+export type ProviderErrorCode = never;
+
+export type ProviderKind =
+  'hosted_gemini' | 'hosted_deepseek' | 'hosted_hf' | 'local_runner' | 'compatible';
+
+export type RunnerType = 'ollama' | 'lm_studio' | 'llama_cpp' | 'other';
+
+export interface ProviderHeader {
+  name: string;
+  /** The keystore alias of the header's value. */
+  valueRef: string;
+}
+
+export interface Provider {
+  id: string;
+  kind: ProviderKind;
+  runnerType: RunnerType | null;
+  name: string;
+  /** The base URL without its user info and query string, which are secrets. */
+  baseUrl: string;
+  /** The keystore alias of the complete base URL, when it has user info or a query string. */
+  urlRef: string | null;
+  /** The keystore alias of the API key. */
+  keyRef: string | null;
+  headers: ProviderHeader[];
+  status: ConnectionStatus;
+  lastError: ErrorInfo | null;
+  createdAt: number;
+  updatedAt: number;
+}
+
+export const modelCapabilities = [
+  'chat',
+  'vision',
+  'tools',
+  'search',
+  'image',
+  'embedding',
+] as const;
+
+export type ModelCapability = (typeof modelCapabilities)[number];
+
+/** A `null` parameter is not sent, which leaves the choice to the provider. */
+export interface ModelParameters {
+  temperature: number | null;
+  topP: number | null;
+  maxTokens: number | null;
+  contextLimit: number;
+  reasoningEffort: string | null;
+}
+
+export interface Model extends ModelParameters {
+  id: string;
+  providerId: string;
+  remoteId: string;
+  displayName: string;
+  caps: ModelCapability[];
+  systemPrompt: string | null;
+  extraBody: JsonObject | null;
+  inputPricePerMillionTokens: number | null;
+  outputPricePerMillionTokens: number | null;
+  isFavorite: boolean;
+  updatedAt: number;
+}

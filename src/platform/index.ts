@@ -1,0 +1,9 @@
+export type * from './archiver';
+export type * from './databaseDriver';
+export type * from './device';
+export type * from './fileSystem';
+export type * from './httpTransport';
+export type * from './pdfPageView';
+export type * from './pickers';
+export type * from './platform';
+export type * from './storage';
