@@ -1,0 +1,4 @@
+export type { Database, SqlExecutor } from './database';
+export { SCHEMA_VERSION } from './migrations';
+export { DATABASE_FILE_NAME, openDatabase } from './openDatabase';
+export { createPlaceholders, defineTable, type Table } from './table';

@@ -1,0 +1,53 @@
+export const chatSchema = [
+  // modelId has no foreign key: the chat keeps it, and works again if a backup restores the model.
+  `CREATE TABLE chats (
+    rowNumber INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    folderId TEXT REFERENCES folders (id) ON DELETE SET NULL,
+    title TEXT NOT NULL,
+    searchText TEXT NOT NULL,
+    modelId TEXT,
+    characterId TEXT REFERENCES characters (id) ON DELETE SET NULL,
+    overrides TEXT NOT NULL,
+    searchOn INTEGER NOT NULL,
+    ragOn INTEGER NOT NULL,
+    toolsOn INTEGER NOT NULL,
+    activeLeafId TEXT,
+    isPinned INTEGER NOT NULL,
+    createdAt INTEGER NOT NULL,
+    updatedAt INTEGER NOT NULL,
+    draftText TEXT NOT NULL
+  )`,
+  'CREATE INDEX chatsByFolder ON chats (folderId, isPinned, updatedAt)',
+  'CREATE INDEX chatsByCharacter ON chats (characterId)',
+
+  // parentId does not cascade: SQLite limits the depth of a cascade to about 1,000 rows.
+  `CREATE TABLE messages (
+    rowNumber INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    chatId TEXT NOT NULL REFERENCES chats (id) ON DELETE CASCADE,
+    parentId TEXT REFERENCES messages (id),
+    role TEXT NOT NULL,
+    state TEXT NOT NULL,
+    error TEXT,
+    finishReason TEXT,
+    modelId TEXT,
+    modelName TEXT,
+    tokensIn INTEGER,
+    tokensOut INTEGER,
+    durationMs INTEGER,
+    createdAt INTEGER NOT NULL,
+    updatedAt INTEGER NOT NULL,
+    images TEXT NOT NULL,
+    toolCallId TEXT,
+    toolCalls TEXT,
+    content TEXT NOT NULL,
+    reasoning TEXT NOT NULL,
+    citations TEXT,
+    providerMetadata TEXT,
+    searchText TEXT NOT NULL
+  )`,
+  'CREATE INDEX messagesByChat ON messages (chatId, parentId)',
+  'CREATE INDEX messagesByParent ON messages (parentId)',
+  `CREATE INDEX unfinishedMessages ON messages (state) WHERE state IN ('pending', 'streaming')`,
+];

@@ -1,0 +1,45 @@
+import { createFullTextIndex } from './fullTextIndex';
+
+export const knowledgeSchema = [
+  `CREATE TABLE knowledgeBases (
+    folderId TEXT PRIMARY KEY NOT NULL REFERENCES folders (id) ON DELETE CASCADE,
+    enabled INTEGER NOT NULL,
+    searchMode TEXT NOT NULL,
+    embedModelId TEXT REFERENCES models (id) ON DELETE SET NULL,
+    chunkSize INTEGER NOT NULL,
+    overlapPct INTEGER NOT NULL,
+    topK INTEGER NOT NULL,
+    minScore REAL NOT NULL,
+    template TEXT NOT NULL,
+    dim INTEGER,
+    indexFingerprint TEXT,
+    updatedAt INTEGER NOT NULL
+  )`,
+  `CREATE TABLE documents (
+    id TEXT PRIMARY KEY NOT NULL,
+    folderId TEXT NOT NULL REFERENCES knowledgeBases (folderId) ON DELETE CASCADE,
+    name TEXT NOT NULL,
+    mime TEXT NOT NULL,
+    bytes INTEGER NOT NULL,
+    hash TEXT NOT NULL,
+    path TEXT NOT NULL,
+    state TEXT NOT NULL,
+    error TEXT,
+    addedAt INTEGER NOT NULL,
+    updatedAt INTEGER NOT NULL,
+    UNIQUE (folderId, hash)
+  )`,
+  `CREATE TABLE chunks (
+    rowNumber INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    documentId TEXT NOT NULL REFERENCES documents (id) ON DELETE CASCADE,
+    ordinal INTEGER NOT NULL,
+    pageNumber INTEGER,
+    dim INTEGER,
+    text TEXT NOT NULL,
+    searchText TEXT NOT NULL,
+    vector BLOB,
+    UNIQUE (documentId, ordinal)
+  )`,
+  ...createFullTextIndex('chunkSearch', 'chunks'),
+];

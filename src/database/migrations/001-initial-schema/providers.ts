@@ -1,0 +1,35 @@
+export const providerSchema = [
+  `CREATE TABLE providers (
+    id TEXT PRIMARY KEY NOT NULL,
+    kind TEXT NOT NULL,
+    runnerType TEXT,
+    name TEXT NOT NULL,
+    baseUrl TEXT NOT NULL,
+    urlRef TEXT,
+    keyRef TEXT,
+    headers TEXT NOT NULL,
+    status TEXT NOT NULL,
+    lastError TEXT,
+    createdAt INTEGER NOT NULL,
+    updatedAt INTEGER NOT NULL
+  )`,
+  `CREATE TABLE models (
+    id TEXT PRIMARY KEY NOT NULL,
+    providerId TEXT NOT NULL REFERENCES providers (id) ON DELETE CASCADE,
+    remoteId TEXT NOT NULL,
+    displayName TEXT NOT NULL,
+    caps TEXT NOT NULL,
+    temperature REAL,
+    topP REAL,
+    maxTokens INTEGER,
+    contextLimit INTEGER NOT NULL,
+    reasoningEffort TEXT,
+    systemPrompt TEXT,
+    extraBody TEXT,
+    inputPricePerMillionTokens REAL,
+    outputPricePerMillionTokens REAL,
+    isFavorite INTEGER NOT NULL,
+    updatedAt INTEGER NOT NULL,
+    UNIQUE (providerId, remoteId)
+  )`,
+];
