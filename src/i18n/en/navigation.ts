@@ -1,0 +1,6 @@
+export const navigation = {
+  Chats: 'Chats',
+  Characters: 'Characters',
+  Images: 'Images',
+  Settings: 'Settings',
+};

@@ -1,0 +1,3 @@
+import type { characters as english } from '../en/characters';
+
+export const characters: typeof english = {};

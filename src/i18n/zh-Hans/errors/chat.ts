@@ -1,0 +1,4 @@
+import type { ChatErrorCode } from '../../../core';
+import type { ErrorTexts } from '../../errorTexts';
+
+export const chatErrors: ErrorTexts<ChatErrorCode> = {};

@@ -1,0 +1,4 @@
+import type { ImageErrorCode } from '../../../core';
+import type { ErrorTexts } from '../../errorTexts';
+
+export const imageErrors: ErrorTexts<ImageErrorCode> = {};

@@ -1,0 +1,3 @@
+import type { knowledge as english } from '../en/knowledge';
+
+export const knowledge: typeof english = {};

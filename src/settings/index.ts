@@ -1,0 +1,3 @@
+export { appSettingsSchema, type AppSettings } from './appSettings';
+export { resolveLanguage } from './resolveLanguage';
+export { loadSettingsStore, type SettingsStore } from './settingsStore';

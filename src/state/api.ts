@@ -1,0 +1,28 @@
+import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+
+import { dataTypes, toErrorInfo, type ErrorInfo } from '../core';
+import type { Services } from '../services';
+
+/** The cache of SQLite reads. Each feature adds its endpoints with `api.injectEndpoints`. */
+export const api = createApi({
+  baseQuery: fakeBaseQuery<ErrorInfo>(),
+  tagTypes: dataTypes,
+  endpoints: () => ({}),
+});
+
+/**
+ * Turns a feature function into an endpoint's `queryFn`. Arguments and results appear in Redux
+ * actions, so a function that takes or returns a secret is called through `useServices` instead.
+ */
+export function createQueryFn<Argument, Result>(
+  run: (services: Services, argument: Argument) => Promise<Result>
+) {
+  return async (argument: Argument, { extra }: { extra: unknown }) => {
+    try {
+      // RTK Query rejects `undefined` data, which a function without a result would give.
+      return { data: ((await run(extra as Services, argument)) ?? null) as Result };
+    } catch (error) {
+      return { error: toErrorInfo(error) };
+    }
+  };
+}

@@ -1,0 +1,4 @@
+export * from './cjk';
+export * from './decodeText';
+export * from './estimateTokens';
+export * from './searchTokens';

@@ -1,0 +1,62 @@
+import { createId, type Model, type Provider } from '../core';
+import { defineTable, type SqlExecutor } from '../database';
+
+export interface TokenUsage {
+  tokensIn: number;
+  tokensOut: number;
+  /** True when the provider reported no counts and they were estimated from the text. */
+  isEstimated: boolean;
+}
+
+export interface UsageRecord extends TokenUsage {
+  id: string;
+  modelId: string;
+  modelName: string;
+  providerName: string;
+  isLocal: boolean;
+  costUsd: number | null;
+  createdAt: number;
+}
+
+const usageRecordTable = defineTable<UsageRecord>({
+  name: 'usageRecords',
+  keyColumn: 'id',
+  columns: {
+    id: 'plain',
+    modelId: 'plain',
+    modelName: 'plain',
+    providerName: 'plain',
+    isLocal: 'boolean',
+    tokensIn: 'plain',
+    tokensOut: 'plain',
+    isEstimated: 'boolean',
+    costUsd: 'plain',
+    createdAt: 'plain',
+  },
+});
+
+/** Returns `null` when `model` has no price. */
+export function calculateCostUsd(model: Model, { tokensIn, tokensOut }: TokenUsage): number | null {
+  const { inputPricePerMillionTokens: inputPrice, outputPricePerMillionTokens: outputPrice } =
+    model;
+  if (inputPrice === null && outputPrice === null) return null;
+  return (tokensIn * (inputPrice ?? 0) + tokensOut * (outputPrice ?? 0)) / 1_000_000;
+}
+
+export async function recordUsage(
+  executor: SqlExecutor,
+  provider: Provider,
+  model: Model,
+  usage: TokenUsage
+): Promise<void> {
+  await usageRecordTable.insert(executor, {
+    ...usage,
+    id: createId(),
+    modelId: model.id,
+    modelName: model.displayName,
+    providerName: provider.name,
+    isLocal: provider.kind === 'local_runner',
+    costUsd: calculateCostUsd(model, usage),
+    createdAt: Date.now(),
+  });
+}
