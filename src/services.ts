@@ -1,5 +1,5 @@
 import { createEmitter, TEMPORARY_DIRECTORY, type DataChange } from './core';
-import { DATABASE_FILE_NAME, openDatabase } from './database';
+import { DATABASE_FILE_NAME, deleteOrphanedFiles, openDatabase } from './database';
 import type { Platform } from './platform';
 import { loadSettingsStore } from './settings';
 import { deleteExpiredRequests } from './usage';
@@ -17,6 +17,7 @@ export async function createServices(platform: Platform) {
   const database = await openDatabase(databaseDriver);
   const dataChanges = createEmitter<DataChange[]>();
   await platform.fileSystem.deletePath(TEMPORARY_DIRECTORY);
+  await deleteOrphanedFiles({ database, fileSystem: platform.fileSystem });
   await deleteExpiredRequests(database);
 
   return {

@@ -2,3 +2,11 @@ export type { Database, SqlExecutor } from './database';
 export { SCHEMA_VERSION } from './migrations';
 export { DATABASE_FILE_NAME, openDatabase } from './openDatabase';
 export { createPlaceholders, defineTable, type Table } from './table';
+export {
+  deleteOrphanedFiles,
+  runFileTransaction,
+  type FileStorage,
+  type FileTransaction,
+  type NewFile,
+} from './fileTransaction';
+export { purgeDeletedTerms } from './purgeDeletedTerms';

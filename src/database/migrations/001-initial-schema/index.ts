@@ -1,6 +1,7 @@
 import type { Migration } from '../../applyMigrations';
 import { characterSchema } from './characters';
 import { chatSchema } from './chats';
+import { fileSchema } from './files';
 import { folderSchema } from './folders';
 import { imageSchema } from './images';
 import { knowledgeSchema } from './knowledge';
@@ -20,4 +21,5 @@ export const initialSchema: Migration = [
   ...toolSchema,
   ...imageSchema,
   ...usageSchema,
+  ...fileSchema,
 ];

@@ -1,0 +1,1 @@
+export const fileSchema = ['CREATE TABLE orphanedFiles (path TEXT PRIMARY KEY NOT NULL)'];
