@@ -2,7 +2,28 @@ import type { ErrorInfo } from './appError';
 import type { ConnectionStatus } from './http';
 import type { JsonObject } from './json';
 
-export type ProviderErrorCode = never;
+export type ProviderErrorCode =
+  | 'key_rejected'
+  | 'key_missing'
+  | 'rate_limited'
+  /** `rate_limited` with the provider's delay in `values.retryAfterSeconds`. */
+  | 'rate_limited_with_delay'
+  | 'no_credit'
+  | 'region_unsupported'
+  | 'context_too_long'
+  | 'input_too_large'
+  | 'model_unknown'
+  | 'tools_unsupported'
+  | 'vision_unsupported'
+  | 'embeddings_unsupported'
+  | 'image_generation_unsupported'
+  | 'endpoint_not_found'
+  | 'provider_overloaded'
+  | 'content_blocked'
+  | 'no_image_returned'
+  | 'request_rejected'
+  | 'reply_failed'
+  | 'provider_response_invalid';
 
 export type ProviderKind =
   'hosted_gemini' | 'hosted_deepseek' | 'hosted_hf' | 'local_runner' | 'compatible';

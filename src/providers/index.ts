@@ -1,0 +1,2 @@
+export type * from './chatProvider';
+export { createEmptyReply, reduceReply, type ChatReply } from './chatReply';
