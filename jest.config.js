@@ -25,12 +25,35 @@ const transformedPackages = [
   'is-(alphabetical|alphanumerical|decimal|hexadecimal)',
 ];
 
-module.exports = {
-  preset: '@react-native/jest-preset',
-  resolver: 'react-native-reanimated/jest/resolver',
-  testMatch: ['<rootDir>/{src,dev,test}/**/*.test.{ts,tsx}'],
-  transform: { '^.+\\.mjs$': 'babel-jest' },
+const sharedOptions = {
+  transform: { '^.+\\.(m?js|tsx?)$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${transformedPackages.join('|')})/)`],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+};
+
+/** Tests that import React Native, whose mocks take longer to load than most logic tests to run. */
+const reactNativeTests = ['**/*.test.tsx', '<rootDir>/{src,test}/native/**/*.test.ts'];
+
+module.exports = {
   testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'logic',
+      // Resolves the same package exports as Metro.
+      testEnvironmentOptions: { customExportConditions: ['react-native', 'node'] },
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/(src|test)/native/'],
+      setupFilesAfterEnv: ['<rootDir>/test/setup/common.ts'],
+    },
+    {
+      ...sharedOptions,
+      displayName: 'react-native',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      testMatch: reactNativeTests,
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/setup/common.ts', '<rootDir>/test/setup/reactNative.ts'],
+    },
+  ],
 };

@@ -1,0 +1,28 @@
+import { format } from 'node:util';
+
+import { installCleanupHooks } from '../support/cleanup';
+
+installCleanupHooks();
+
+// The factory defers loading fast-check until a test imports it.
+jest.mock('fast-check', () => {
+  const fastCheck = jest.requireActual<typeof import('fast-check')>('fast-check');
+  fastCheck.configureGlobal({ seed: Number(process.env.FAST_CHECK_SEED ?? 1) });
+  return fastCheck;
+});
+
+// A test that expects console output replaces the method with `jest.spyOn`.
+const consoleMessages: string[] = [];
+
+beforeEach(() => {
+  for (const method of ['error', 'warn'] as const) {
+    console[method] = (...values: unknown[]) => {
+      consoleMessages.push(`console.${method}: ${format(...values)}`);
+    };
+  }
+});
+
+afterEach(() => {
+  const messages = consoleMessages.splice(0);
+  if (messages.length > 0) throw new Error(`unexpected ${[...new Set(messages)].join('\n\n')}`);
+});
