@@ -1,0 +1,4 @@
+// Usage: npm run test:hermes [filter]
+import { runSmokeTests } from './hermes/runSmokeTests';
+
+void runSmokeTests(process.argv[2]);
