@@ -1,4 +1,4 @@
-export type ImageErrorCode = never;
+export type ImageErrorCode = 'image_unsupported' | 'image_too_large';
 
 export interface GeneratedImage {
   id: string;
