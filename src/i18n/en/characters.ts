@@ -1,1 +1,1 @@
-export const characters = {};
+export const characters = { defaultUserName: 'User' };

@@ -2,6 +2,7 @@ export const characterSchema = [
   `CREATE TABLE characters (
     id TEXT PRIMARY KEY NOT NULL,
     name TEXT NOT NULL,
+    nickname TEXT NOT NULL,
     avatarPath TEXT,
     tags TEXT NOT NULL,
     sourceSpec TEXT NOT NULL,

@@ -1,0 +1,22 @@
+import type { CharacterFields } from '../core';
+
+export const emptyCharacterFields: CharacterFields = {
+  name: '',
+  nickname: '',
+  description: '',
+  personality: '',
+  scenario: '',
+  firstMes: '',
+  mesExample: '',
+  systemPrompt: '',
+  postHistoryInstructions: '',
+  creatorNotes: '',
+  altGreetings: [],
+  tags: [],
+  characterBook: null,
+};
+
+/** Returns the first message and then its alternatives, without blank ones, with macros unreplaced. */
+export function listGreetings({ firstMes, altGreetings }: CharacterFields): string[] {
+  return [firstMes, ...altGreetings].filter(greeting => greeting.trim() !== '');
+}
