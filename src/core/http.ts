@@ -1,4 +1,33 @@
-export type HttpErrorCode = 'connection_lost';
+type RequestErrorCode =
+  | 'connection_lost'
+  | 'host_unreachable'
+  | 'private_host_unreachable'
+  | 'localhost_refused'
+  | 'https_required'
+  | 'certificate_invalid'
+  | 'request_timeout'
+  | 'origin_not_allowed'
+  | 'redirect_refused'
+  | 'redirect_followed'
+  | 'too_many_redirects'
+  | 'html_response'
+  | 'invalid_json_response'
+  | 'response_too_large';
+
+type InputErrorCode =
+  | 'url_required'
+  | 'url_invalid'
+  | 'url_scheme_unsupported'
+  | 'url_host_not_ascii'
+  | 'key_has_whitespace'
+  | 'key_not_ascii'
+  | 'header_name_required'
+  | 'header_name_invalid'
+  | 'header_name_reserved'
+  | 'header_value_required'
+  | 'header_value_not_ascii';
+
+export type HttpErrorCode = RequestErrorCode | InputErrorCode | 'key_missing';
 
 export type ConnectionStatus = 'untested' | 'ok' | 'error';
 

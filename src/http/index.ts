@@ -1,1 +1,21 @@
+export { createHttpClient } from './httpClient';
+export {
+  isHttpToken,
+  parseHeaderName,
+  parseHeaderValue,
+  parseKeyInput,
+} from './input/credentialInput';
+export { parseBaseUrlInput, parseUrlInput } from './input/urlInput';
+export { isHtmlResponse, isSuccessStatus, parseJsonBody } from './response';
+export { replaceSecrets, requireSecret, type StoreSecret } from './storedSecrets';
+export { createXhrTransport } from './transport/xhrTransport';
 export type * from './types';
+export {
+  appendUrlPath,
+  classifyHost,
+  getHost,
+  getOrigin,
+  isPublicCleartextUrl,
+  listUrlSecrets,
+  removeUrlSecrets,
+} from './url';
