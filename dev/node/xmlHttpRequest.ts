@@ -50,7 +50,7 @@ export class NodeXmlHttpRequest {
   private method = '';
   private url = '';
   private request: ClientRequest | undefined;
-  private timer: NodeJS.Timeout | undefined;
+  private timer: ReturnType<typeof setTimeout> | undefined;
   private responseHeaders: IncomingMessage['headers'] | undefined;
   private text = '';
   private chunks: Buffer[] = [];
