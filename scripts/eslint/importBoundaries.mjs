@@ -1,5 +1,5 @@
 const foundation = ['core', 'platform'];
-const infrastructure = [...foundation, 'database', 'http', 'text'];
+const infrastructure = [...foundation, 'database', 'http', 'imageFiles', 'text'];
 const chatInputs = ['knowledge', 'images', 'tools', 'characters', 'providers'];
 const independentFeatures = ['settings', 'usage', 'search', 'markdown'];
 
@@ -26,6 +26,7 @@ const allowedImports = {
   platform: ['core'],
   database: foundation,
   http: foundation,
+  imageFiles: foundation,
   text: foundation,
   native: [...foundation, 'http'],
   ...Object.fromEntries(
