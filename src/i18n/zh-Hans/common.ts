@@ -1,3 +1,40 @@
 import type { common as english } from '../en/common';
 
-export const common: typeof english = {};
+export const common: typeof english = {
+  appName: 'Keyfold',
+  add: '添加',
+  back: '返回',
+  cancel: '取消',
+  close: '关闭',
+  copied: '已复制',
+  copy: '复制',
+  delete: '删除',
+  details: '详情',
+  dismiss: '关闭提示',
+  done: '完成',
+  edit: '编辑',
+  loading: '正在加载',
+  more: '更多',
+  none: '无',
+  notSet: '未设置',
+  retry: '重试',
+  save: '保存',
+  clearSearch: '清除搜索',
+  tokenEstimate_one: '约 {{count, number}} 个 token',
+  tokenEstimate_other: '约 {{count, number}} 个 token',
+  secret: { show: '显示{{label}}', hide: '隐藏{{label}}' },
+  number: {
+    auto: '自动',
+    default: '默认 {{value}}',
+    restoreDefault: '{{label}}：恢复默认 {{value}}',
+    slider: '{{label}}滑块',
+    decimalRange: '请输入 {{min}} 到 {{max}} 之间的数字。',
+    integerRange: '请输入 {{min}} 到 {{max}} 之间的整数。',
+  },
+  discard: {
+    title: '放弃更改？',
+    message: '你的更改尚未保存。',
+    cancel: '继续编辑',
+    confirm: '放弃',
+  },
+};

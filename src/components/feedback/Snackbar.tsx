@@ -1,0 +1,137 @@
+import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { Snackbar as PaperSnackbar } from 'react-native-paper';
+
+import { useTranslateError } from '../../i18n';
+import { createStyles, tones, type Tone } from '../../theme';
+import { Button, type Action } from '../buttons/Button';
+import { Icon } from '../primitives/Icon';
+import { Text } from '../primitives/Text';
+import { toneIcons } from './Banner';
+
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTION_MS = 8000;
+
+interface SnackbarMessage {
+  title: string;
+  description?: string;
+  /** Adds the tone's icon. */
+  tone?: Tone;
+  action?: Action;
+}
+
+interface SnackbarControls {
+  /** Replaces the current message, if there is one. */
+  showSnackbar: (message: SnackbarMessage) => void;
+  /** Shows the translation of a thrown value or a stored `ErrorInfo`. */
+  showError: (error: unknown, action?: Action) => void;
+}
+
+const SnackbarContext = createContext<SnackbarControls | null>(null);
+
+export function useSnackbar(): SnackbarControls {
+  const controls = useContext(SnackbarContext);
+  if (!controls) throw new Error('useSnackbar was called outside SnackbarProvider');
+  return controls;
+}
+
+export function SnackbarProvider({ children }: { children: ReactNode }) {
+  const translateError = useTranslateError();
+  const [current, setCurrent] = useState<{ key: number; message: SnackbarMessage } | null>(null);
+
+  const controls = useMemo<SnackbarControls>(() => {
+    function showSnackbar(message: SnackbarMessage) {
+      setCurrent(previous => ({ key: (previous?.key ?? 0) + 1, message }));
+      // Paper announces through a live region, which iOS does not have.
+      if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message.title);
+    }
+    return {
+      showSnackbar,
+      showError: (error, action) =>
+        showSnackbar({ ...translateError(error), tone: 'error', action }),
+    };
+  }, [translateError]);
+
+  return (
+    <SnackbarContext value={controls}>
+      {children}
+      {current && (
+        <Snackbar key={current.key} {...current.message} onDismiss={() => setCurrent(null)} />
+      )}
+    </SnackbarContext>
+  );
+}
+
+function Snackbar({
+  title,
+  description,
+  tone,
+  action,
+  onDismiss,
+}: SnackbarMessage & { onDismiss: () => void }) {
+  const styles = useStyles();
+
+  function runAction() {
+    onDismiss();
+    action?.onPress();
+  }
+
+  return (
+    <KeyboardStickyView style={styles.container}>
+      <PaperSnackbar
+        visible
+        elevation={0}
+        duration={action ? DURATION_WITH_ACTION_MS : DURATION_MS}
+        onDismiss={onDismiss}
+        wrapperStyle={styles.wrapper}
+        style={styles.surface}
+        contentStyle={styles.content}
+      >
+        <View style={styles.row}>
+          {tone && <Icon icon={toneIcons[tone]} color={tones[tone].foreground} />}
+          <View style={styles.texts}>
+            <Text font="medium">{title}</Text>
+            {!!description && (
+              <Text variant="footnote" color="textSecondary">
+                {description}
+              </Text>
+            )}
+          </View>
+          {action && (
+            <Button
+              label={action.label}
+              variant="text"
+              compact
+              onPress={runAction}
+              style={styles.action}
+            />
+          )}
+        </View>
+      </PaperSnackbar>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
+  // The offset clears the tab bar, or the footer button of a pushed screen.
+  container: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: sizes.tabBar + spacing.space12,
+    pointerEvents: 'box-none',
+  },
+  wrapper: { position: 'relative' },
+  surface: {
+    marginHorizontal: spacing.screenMargin,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surfaceVariant,
+  },
+  content: { marginHorizontal: spacing.rowPadding, marginVertical: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.space12 },
+  texts: { flex: 1, paddingVertical: 13 },
+  action: { maxWidth: '45%', marginHorizontal: -spacing.space12 },
+}));

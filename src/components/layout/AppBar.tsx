@@ -1,0 +1,133 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { createStyles, LARGE_FONT_SCALE } from '../../theme';
+import { IconButton } from '../buttons/IconButton';
+import { Icon } from '../primitives/Icon';
+import { Text, type TextProps } from '../primitives/Text';
+
+interface AppBarProps {
+  title: string;
+  /** The trailing buttons. */
+  children?: ReactNode;
+}
+
+/** The bar of a tab's root screen. */
+export function RootAppBar({ title, children }: AppBarProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.bar, styles.rootBar]}>
+      <View style={styles.titleBlock}>
+        <BarText role="heading" variant="display">
+          {title}
+        </BarText>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** The bar of a pushed screen. */
+export function AppBar({ title, subtitle, children }: AppBarProps & { subtitle?: string }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      <BackButton />
+      <View style={styles.titleBlock}>
+        <BarText role="heading" variant="headline">
+          {title}
+        </BarText>
+        {!!subtitle && (
+          <BarText variant="caption" color="textTertiary">
+            {subtitle}
+          </BarText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+interface ChatAppBarProps extends AppBarProps {
+  subtitle: string;
+  /** Shows `subtitle` as a warning. */
+  warning?: boolean;
+  onTitlePress: () => void;
+  /** Tells a screen reader what pressing the title does. */
+  titleHint?: string;
+}
+
+export function ChatAppBar({
+  title,
+  subtitle,
+  warning,
+  onTitlePress,
+  titleHint,
+  children,
+}: ChatAppBarProps) {
+  const styles = useStyles();
+  const color = warning ? 'warning' : 'accent';
+  return (
+    <View style={[styles.bar, styles.chatBar]}>
+      <BackButton />
+      <Pressable
+        role="button"
+        accessibilityHint={titleHint}
+        onPress={() => onTitlePress()}
+        style={({ pressed }) => [styles.titleBlock, pressed && styles.pressed]}
+      >
+        <BarText variant="headline">{title}</BarText>
+        <View style={styles.subtitleRow}>
+          {warning && <Icon icon={TriangleAlert} size={14} color={color} />}
+          <BarText variant="footnote" font="medium" color={color} style={styles.subtitle}>
+            {subtitle}
+          </BarText>
+          <Icon icon={ChevronDown} size={14} color={color} />
+        </View>
+      </Pressable>
+      {children}
+    </View>
+  );
+}
+
+function BackButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon={ChevronLeft}
+      label={t('back')}
+      color="textPrimary"
+      onPress={() => navigation.goBack()}
+    />
+  );
+}
+
+function BarText(props: TextProps) {
+  return <Text numberOfLines={1} maxFontSizeMultiplier={LARGE_FONT_SCALE} {...props} />;
+}
+
+const useStyles = createStyles(({ colors, opacity, sizes, spacing }) => ({
+  bar: {
+    minHeight: sizes.appBar,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.space4,
+  },
+  rootBar: { paddingLeft: spacing.screenMargin },
+  chatBar: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  titleBlock: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    marginRight: spacing.space4,
+  },
+  pressed: { opacity: opacity.pressed },
+  subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.space4 },
+  subtitle: { flexShrink: 1 },
+}));

@@ -1,0 +1,39 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { useTheme, type ColorName, type FontName, type TextVariant } from '../../theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  /** Replaces the variant's font. */
+  font?: FontName;
+  align?: 'left' | 'center' | 'right';
+  /** Gives all digits the same width. */
+  tabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'textPrimary',
+  font,
+  align,
+  tabular,
+  style,
+  ...textProps
+}: TextProps) {
+  const { colors, fonts, typography } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[
+        typography[variant],
+        { color: colors[color] },
+        font && fonts[font],
+        align && { textAlign: align },
+        tabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
