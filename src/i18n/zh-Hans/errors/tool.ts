@@ -1,4 +1,43 @@
 import type { ToolErrorCode } from '../../../core';
 import type { ErrorTexts } from '../../errorTexts';
 
-export const toolErrors: ErrorTexts<ToolErrorCode> = {};
+export const toolErrors: ErrorTexts<ToolErrorCode> = {
+  tool_server_auth_refused: {
+    title: '访问被拒绝',
+    description: '服务器需要有效的认证请求头。请检查它的名称和值。',
+  },
+  tool_server_sign_in_required: {
+    title: '不支持登录',
+    description:
+      '此服务器要求通过 OAuth 登录，Keyfold 不支持这种方式。如果它提供访问令牌，请填入认证请求头。',
+  },
+  tool_server_not_mcp: {
+    title: '不是工具服务器',
+    description: '该地址不支持模型上下文协议（MCP）。请检查路径，它通常以 /mcp 或 /sse 结尾。',
+  },
+  tool_server_version_unsupported: {
+    title: '不支持此版本',
+    description: '此服务器需要协议版本 {{version}}，Keyfold 不支持该版本。',
+  },
+  tool_server_invalid_response: {
+    title: '无法读取响应',
+    description: '服务器的响应不符合模型上下文协议（MCP）。',
+  },
+  tool_server_http_error: {
+    title: '服务器错误',
+    description: '服务器返回了状态码 {{status}}。请稍后重试。',
+  },
+  tool_request_rejected: { title: '请求被拒绝', description: '服务器提示：{{message}}' },
+  tool_input_unsupported: {
+    title: '工具需要更多输入',
+    description: '该工具发起了追问，Keyfold 无法显示。',
+  },
+  tool_unavailable: {
+    title: '工具不可用',
+    description: '该工具不存在、已变更或已关闭，因此没有运行。',
+  },
+  tool_arguments_invalid: {
+    title: '参数无效',
+    description: '模型给出的参数不符合该工具的要求，因此没有运行。',
+  },
+};
