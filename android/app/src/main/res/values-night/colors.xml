@@ -1,0 +1,5 @@
+<resources>
+    <color name="background">#101418</color>
+    <color name="accent">#7DD3FC</color>
+    <bool name="is_light_theme">false</bool>
+</resources>
