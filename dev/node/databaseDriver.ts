@@ -52,7 +52,7 @@ function runStatement(
   parameters: readonly SqlValue[]
 ): SqlResult {
   assertSupportedOnPhone(sql);
-  const values = parameters.map(toBoundValue);
+  const values = Array.from(parameters, toBoundValue);
   try {
     // `prepare` rejects a string with more than one statement.
     const statement = sqlite.prepare<unknown[], Record<string, StoredValue>>(sql);

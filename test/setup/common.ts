@@ -1,10 +1,8 @@
+import '../../dev/node/installXmlHttpRequest';
+
 import { format } from 'node:util';
 
-import { NodeXmlHttpRequest } from '../../dev/node/xmlHttpRequest';
 import { installCleanupHooks } from '../support/cleanup';
-
-// axios checks for XMLHttpRequest when it is imported.
-Object.assign(globalThis, { XMLHttpRequest: NodeXmlHttpRequest });
 
 installCleanupHooks();
 

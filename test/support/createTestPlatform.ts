@@ -1,15 +1,14 @@
-import { createElement } from 'react';
-
-import type { PdfPageViewProps, Platform } from '../../src/platform';
+import { createNodePlatform } from '../../dev/node/createNodePlatform';
+import { createScriptedDevice, type ScriptedDevice } from '../../dev/node/scriptedDevice';
+import type { Platform } from '../../src/platform';
 import { createTemporaryDirectory } from './createTemporaryDirectory';
 import { createTestStorage, type TestStorage } from './createTestStorage';
-import { createDeviceAdapters, createTestDevice, type TestDevice } from './testDevice';
 import { createTestNetwork, type TestNetwork } from './testNetwork';
 
 /** What outlasts a launch of the app. */
 interface TestPhone {
   installDirectory: string;
-  device: TestDevice;
+  device: ScriptedDevice;
   network: TestNetwork;
 }
 
@@ -19,7 +18,7 @@ export type TestPlatform = Platform & TestStorage & TestPhone;
 export function createTestPlatform(): TestPlatform {
   return launchPlatform({
     installDirectory: createTemporaryDirectory(),
-    device: createTestDevice(),
+    device: createScriptedDevice(),
     network: createTestNetwork(),
   });
 }
@@ -34,17 +33,11 @@ function launchPlatform({ installDirectory, device, network }: TestPhone): TestP
   const storage = createTestStorage(installDirectory);
   return {
     ...storage,
-    ...createDeviceAdapters(device, storage.fileSystem),
+    ...createNodePlatform(storage, device),
     httpTransport: network.createTransport(storage.killSignal),
-    networkStatus: network.status,
-    PdfPageView,
+    networkStatus: network.networkStatus,
     installDirectory,
     device,
     network,
   };
-}
-
-/** Renders a host element by name, so that logic tests do not import React Native. */
-function PdfPageView(props: PdfPageViewProps) {
-  return createElement('View', { ...props, testID: 'pdf-page' });
 }

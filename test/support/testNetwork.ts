@@ -1,21 +1,15 @@
+import { createNetworkSwitch, type NetworkSwitch } from '../../dev/createNetworkSwitch';
 import { runNativeCall } from '../../dev/node/runNativeCall';
-import { createEmitter, throwIfCancelled } from '../../src/core';
 import { createXhrTransport } from '../../src/http';
-import type { HttpTransport, NetworkStatus, TransportRequest } from '../../src/platform';
-
-const loopbackHostnames = ['127.0.0.1', 'localhost', '[::1]'];
-const OFFLINE_MESSAGE = 'The Internet connection appears to be offline.';
+import type { HttpTransport, TransportRequest } from '../../src/platform';
+import { createLoopbackOrigins, type LoopbackOrigins } from './loopbackOrigins';
 
 export type RecordedRequest = Pick<TransportRequest, 'url' | 'method' | 'headers' | 'body'>;
 
-export interface TestNetwork {
+export interface TestNetwork
+  extends Pick<NetworkSwitch, 'setOffline' | 'networkStatus'>, Pick<LoopbackOrigins, 'mapOrigin'> {
   /** Every request that the app attempted, with the URL that it asked for. */
   requests: RecordedRequest[];
-  /** Airplane mode: open requests are cut, and new ones fail without reaching a server. */
-  setOffline: (isOffline: boolean) => void;
-  /** Sends requests for the origin of `hostedUrl` to the origin of `loopbackUrl`. */
-  mapOrigin: (hostedUrl: string, loopbackUrl: string) => void;
-  status: NetworkStatus;
   /** After `killSignal` aborts, the transport closes its connections and never calls back. */
   createTransport: (killSignal: AbortSignal) => HttpTransport;
 }
@@ -23,59 +17,35 @@ export interface TestNetwork {
 /** The phone's network, on which only loopback servers are reachable. */
 export function createTestNetwork(): TestNetwork {
   const requests: RecordedRequest[] = [];
-  const loopbackOrigins = new Map<string, string>();
-  const offlineEvents = createEmitter<void>();
-  let isOffline = false;
+  const { mapOrigin, resolveUrl } = createLoopbackOrigins();
+  const xhrTransport = createXhrTransport({ nativeTimeoutMs: 0 });
 
   async function sendToLoopback(request: TransportRequest) {
-    const { origin } = new URL(request.url);
-    const targetOrigin = loopbackOrigins.get(origin) ?? origin;
-    if (!loopbackHostnames.includes(new URL(targetOrigin).hostname)) {
-      throw new Error(`origin is ${origin}, expected a loopback origin or one given to mapOrigin`);
-    }
-    const restoreOrigin = (url: string) => url.replace(targetOrigin, origin);
-    const response = await createXhrTransport({ nativeTimeoutMs: 0 }).sendRequest({
+    // The Node XMLHttpRequest follows no redirect, so the requested URL is the one that answers.
+    const { url } = request;
+    const response = await xhrTransport.sendRequest({
       ...request,
-      url: request.url.replace(origin, targetOrigin),
-      onHead: head => request.onHead({ ...head, url: restoreOrigin(head.url) }),
+      url: resolveUrl(url),
+      onHead: head => request.onHead({ ...head, url }),
     });
-    return { ...response, url: restoreOrigin(response.url) };
+    return { ...response, url };
   }
 
-  async function sendWhileOnline(request: TransportRequest, killSignal: AbortSignal) {
-    const { url, method, headers, body, signal } = request;
-    requests.push({ url, method, headers, body });
-    throwIfCancelled(signal);
-    if (isOffline) throw new Error(OFFLINE_MESSAGE);
+  const { setOffline, networkStatus, httpTransport } = createNetworkSwitch({
+    sendRequest: sendToLoopback,
+  });
 
-    const connection = new AbortController();
-    const closeConnection = () => connection.abort();
-    const listenerOptions = { signal: connection.signal };
-    signal.addEventListener('abort', closeConnection, listenerOptions);
-    killSignal.addEventListener('abort', closeConnection, listenerOptions);
-    const unsubscribe = offlineEvents.subscribe(closeConnection);
-    try {
-      return await sendToLoopback({ ...request, signal: connection.signal });
-    } catch (error) {
-      throw isOffline ? new Error(OFFLINE_MESSAGE) : error;
-    } finally {
-      unsubscribe();
-      closeConnection();
-    }
+  function createTransport(killSignal: AbortSignal): HttpTransport {
+    return {
+      sendRequest: request =>
+        runNativeCall(killSignal, () => {
+          const { url, method, headers, body } = request;
+          requests.push({ url, method, headers, body });
+          const signal = AbortSignal.any([request.signal, killSignal]);
+          return httpTransport.sendRequest({ ...request, signal });
+        }),
+    };
   }
 
-  return {
-    requests,
-    setOffline(nextIsOffline) {
-      isOffline = nextIsOffline;
-      if (isOffline) offlineEvents.emit();
-    },
-    mapOrigin(hostedUrl, loopbackUrl) {
-      loopbackOrigins.set(new URL(hostedUrl).origin, new URL(loopbackUrl).origin);
-    },
-    status: { isOffline: async () => isOffline, onOffline: offlineEvents.subscribe },
-    createTransport: killSignal => ({
-      sendRequest: request => runNativeCall(killSignal, () => sendWhileOnline(request, killSignal)),
-    }),
-  };
+  return { requests, setOffline, mapOrigin, networkStatus, createTransport };
 }
