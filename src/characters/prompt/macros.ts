@@ -2,7 +2,7 @@ import type { CharacterFields } from '../../core';
 
 const nameMacroPattern = /\{\{ *(?:char|user) *\}\}|<(?:bot|char|user)>/gi;
 const functionMacroPattern =
-  /\{\{(\/\/|(?:random|pick|roll|reverse|comment|hidden_key)::?)([^{}]*)\}\}/gi;
+  /\{\{(?:\/\/|(random|pick|roll|reverse|comment|hidden_key)::?)([^{}]*)\}\}/gi;
 const anyMacroPattern = /(\{\{[^{}]*\}\}|<(?:bot|char|user|start)>)/i;
 const dicePattern = /^(?:(\d{0,2})d)?([1-9]\d{0,8})([+-]\d{1,9})?$/i;
 const optionPattern = /(?:\\,|[^,])+/g;
@@ -25,17 +25,17 @@ export function replaceMacros(text: string, context: MacroContext): string {
   let macroIndex = 0;
   return replaceNameMacros(text, context).replace(
     functionMacroPattern,
-    (macro, prefix: string, argument: string) => {
+    (macro, name: string | undefined, argument: string) => {
       const stableSeed = `${context.seed}:${macroIndex++}`;
       const varyingSeed = `${stableSeed}:${context.turnSeed ?? ''}`;
-      switch (prefix.toLowerCase()) {
-        case 'pick:':
+      switch (name?.toLowerCase()) {
+        case 'pick':
           return selectOption(argument, stableSeed);
-        case 'random:':
+        case 'random':
           return selectOption(argument, varyingSeed);
-        case 'roll:':
+        case 'roll':
           return rollDice(argument, varyingSeed) ?? macro;
-        case 'reverse:':
+        case 'reverse':
           return [...argument].reverse().join('');
         default:
           return '';
