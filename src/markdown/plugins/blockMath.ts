@@ -53,6 +53,8 @@ function readFormulaLines(
       const lastLine = removeClosingDelimiter(text, closingDelimiter);
       return lastLine === null ? null : { lines: [...lines, lastLine], isStreaming: false };
     }
+    // Formulas do not nest, so a second opening bracket means that this one is never closed.
+    if (text.startsWith('\\[')) return null;
     lines.push(text);
   }
   const isAtEndOfText = state.bMarks[endLine] === state.src.length;

@@ -1,0 +1,81 @@
+import { useCallback, useMemo, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import type { MarkdownNode } from '../../markdown';
+import { createStyles, useTheme } from '../../theme';
+import { useFontScale } from './hooks';
+import { NodeList } from './NodeList';
+import { TextBlock } from './TextBlock';
+
+const CELL_PADDING = 12;
+
+interface MarkdownTableProps {
+  node: MarkdownNode<'table'>;
+  /** Renders the content of a cell. */
+  renderNode: (node: MarkdownNode) => ReactNode;
+}
+
+/** Fills the available width, and scrolls horizontally if its columns need more. */
+export function MarkdownTable({ node: { columns, rows }, renderNode }: MarkdownTableProps) {
+  const styles = useStyles();
+  const em = useTheme().typography.bodySmall.fontSize * useFontScale();
+  const columnStyles = useMemo(
+    () =>
+      columns.map(({ widthEm }) => ({ width: widthEm * em + 2 * CELL_PADDING, flexGrow: widthEm })),
+    [columns, em]
+  );
+  const width = columnStyles.reduce((sum, columnStyle) => sum + columnStyle.width, 0);
+
+  const renderRow = useCallback(
+    (row: MarkdownNode) => {
+      const isHeader = row.key === 0;
+      return (
+        <View role="row" style={[styles.row, isHeader ? styles.headerRow : styles.bodyRow]}>
+          {row.children.map((cell, index) => (
+            <View
+              key={cell.key}
+              role={isHeader ? 'columnheader' : 'cell'}
+              style={[styles.cell, columnStyles[index]]}
+            >
+              <TextBlock
+                node={cell}
+                variant="bodySmall"
+                font={isHeader ? 'semiBold' : 'regular'}
+                align={columns[index]?.alignment}
+                tabular={columns[index]?.alignment === 'right'}
+              >
+                {cell.children.map(renderNode)}
+              </TextBlock>
+            </View>
+          ))}
+        </View>
+      );
+    },
+    [columns, columnStyles, renderNode, styles]
+  );
+
+  return (
+    <View style={styles.frame}>
+      <ScrollView horizontal alwaysBounceHorizontal={false} contentContainerStyle={styles.fill}>
+        <View role="table" style={[styles.fill, { width }]}>
+          <NodeList nodes={rows} renderNode={renderRow} />
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, spacing }) => ({
+  frame: {
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  fill: { flexGrow: 1 },
+  row: { flexDirection: 'row' },
+  headerRow: { backgroundColor: colors.surfaceVariant },
+  bodyRow: { borderTopWidth: 1, borderTopColor: colors.border },
+  cell: { paddingVertical: spacing.space8, paddingHorizontal: CELL_PADDING },
+}));

@@ -1,0 +1,30 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import type { LazyModule } from '../../markdown';
+
+const MAX_FONT_SCALE = 2;
+
+/** The factor by which the system enlarges text, for the views that must grow with it. */
+export function useFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+}
+
+/** Loads `lazyModule`, and returns `undefined` until it has loaded. */
+export function useLazyModule<Module>(lazyModule: LazyModule<Module>): Module | undefined {
+  const [loadedModule, setLoadedModule] = useState(lazyModule.getLoaded);
+  useEffect(() => {
+    if (!loadedModule) void lazyModule.load().then(setLoadedModule);
+  }, [lazyModule, loadedModule]);
+  return loadedModule;
+}
+
+/** Returns a function with a constant identity that calls the latest `handler`, if there is one. */
+export function useStableHandler<Value>(handler: ((value: Value) => void) | undefined) {
+  const handlerRef = useRef(handler);
+  useEffect(() => {
+    handlerRef.current = handler;
+  });
+  const stableHandler = useCallback((value: Value) => handlerRef.current?.(value), []);
+  return handler && stableHandler;
+}

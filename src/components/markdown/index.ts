@@ -1,0 +1,4 @@
+export { CitationMarker } from './CitationMarker';
+export { CodeBlock } from './CodeBlock';
+export { LinkDialog } from './LinkDialog';
+export { Markdown } from './Markdown';

@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { AstRenderer, type RenderRules } from 'react-native-markdown-display';
+
+import type { MarkdownNode, NodeType } from '../../markdown';
+import { Blockquote, BlockSpacing, BlockStack, Heading, Rule } from './blocks';
+import { InlineCitation } from './CitationMarker';
+import { DisplayMath, InlineMath } from './formulas';
+import { ImageLink, InlineCode, InlineText, Link } from './inlines';
+import { MarkdownCodeBlock } from './MarkdownCodeBlock';
+import { MarkdownListItem } from './MarkdownListItem';
+import { MarkdownTable } from './MarkdownTable';
+import { StreamingDot } from './StreamingDot';
+import { TextBlock } from './TextBlock';
+
+/** `MarkdownTable` renders rows and cells itself. `ancestors` starts with the parent. */
+type MarkdownRules = {
+  [Type in Exclude<NodeType, 'table_row' | 'table_cell'>]: (
+    node: MarkdownNode<Type>,
+    children: ReactNode[],
+    ancestors: MarkdownNode[]
+  ) => ReactNode;
+};
+
+const rules: MarkdownRules = {
+  paragraph: (node, children) => (
+    <TextBlock key={node.key} node={node}>
+      {children}
+    </TextBlock>
+  ),
+  heading: (node, children) => (
+    <Heading key={node.key} node={node}>
+      {children}
+    </Heading>
+  ),
+  blockquote: (node, children) => (
+    <Blockquote key={node.key}>
+      <BlockStack parent={node}>{children}</BlockStack>
+    </Blockquote>
+  ),
+  list_item: (node, children, ancestors) => (
+    <MarkdownListItem
+      key={node.key}
+      node={node}
+      bulletDepth={ancestors.filter(item => item.type === 'list_item' && !item.ordinal).length}
+    >
+      <BlockStack parent={node}>{children}</BlockStack>
+    </MarkdownListItem>
+  ),
+  hr: node => <Rule key={node.key} />,
+  code_block: node => <MarkdownCodeBlock key={node.key} node={node} />,
+  math_block: node => !node.isStreaming && <DisplayMath key={node.key} tex={node.content} />,
+  table: node => <MarkdownTable key={node.key} node={node} renderNode={renderNode} />,
+  text: (node, _children, ancestors) => (
+    <InlineText
+      key={node.key}
+      node={node}
+      isInHeading={ancestors.some(ancestor => ancestor.type === 'heading')}
+    />
+  ),
+  code_inline: node => <InlineCode key={node.key} code={node.content} />,
+  math_inline: node => <InlineMath key={node.key} tex={node.content} />,
+  link: (node, children) => (
+    <Link key={node.key} url={node.url}>
+      {children}
+    </Link>
+  ),
+  image: node => <ImageLink key={node.key} url={node.url} description={node.content} />,
+  citation: node => <InlineCitation key={node.key} citationNumber={node.citationNumber} />,
+  cursor: () => <StreamingDot key="cursor" />,
+};
+
+// The library's default rules are omitted: they load remote images and open links of any scheme.
+export const astRenderer = new AstRenderer(rules as unknown as RenderRules, {});
+
+function renderNode(node: MarkdownNode): ReactNode {
+  return astRenderer.renderNode(node, []);
+}
+
+export function renderBlock(block: MarkdownNode, previousBlock?: MarkdownNode): ReactNode {
+  return (
+    <BlockSpacing block={block} previousBlock={previousBlock}>
+      {renderNode(block)}
+    </BlockSpacing>
+  );
+}
