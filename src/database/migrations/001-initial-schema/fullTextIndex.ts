@@ -2,7 +2,11 @@
  * Returns the statements that create the FTS5 table `indexName` over the `searchText` column of
  * `tableName`, and the triggers that keep it current.
  */
-export function createFullTextIndex(indexName: string, tableName: string): string[] {
+export function createFullTextIndex(
+  indexName: string,
+  tableName: string,
+  tokenizer = 'ascii'
+): string[] {
   const insertNewRow = `INSERT INTO ${indexName} (rowid, searchText)
     VALUES (new.rowNumber, new.searchText);`;
   const deleteOldRow = `INSERT INTO ${indexName} (${indexName}, rowid, searchText)
@@ -12,7 +16,7 @@ export function createFullTextIndex(indexName: string, tableName: string): strin
       searchText,
       content = '${tableName}',
       content_rowid = 'rowNumber',
-      tokenize = 'ascii'
+      tokenize = '${tokenizer}'
     )`,
     `CREATE TRIGGER ${indexName}Insert AFTER INSERT ON ${tableName} BEGIN ${insertNewRow} END`,
     `CREATE TRIGGER ${indexName}Delete AFTER DELETE ON ${tableName} BEGIN ${deleteOldRow} END`,
