@@ -23,11 +23,24 @@ export const knowledgeSchema = [
     bytes INTEGER NOT NULL,
     hash TEXT NOT NULL,
     path TEXT NOT NULL,
+    isPasted INTEGER NOT NULL,
+    encoding TEXT NOT NULL,
+    sectionCount INTEGER,
+    emptyPageNumbers TEXT NOT NULL,
+    chunkCount INTEGER,
+    awaitsRebuild INTEGER NOT NULL,
     state TEXT NOT NULL,
     error TEXT,
     addedAt INTEGER NOT NULL,
     updatedAt INTEGER NOT NULL,
     UNIQUE (folderId, hash)
+  )`,
+  `CREATE TABLE documentSections (
+    documentId TEXT NOT NULL REFERENCES documents (id) ON DELETE CASCADE,
+    ordinal INTEGER NOT NULL,
+    pageNumber INTEGER,
+    text TEXT NOT NULL,
+    PRIMARY KEY (documentId, ordinal)
   )`,
   `CREATE TABLE chunks (
     rowNumber INTEGER PRIMARY KEY,
@@ -36,10 +49,14 @@ export const knowledgeSchema = [
     ordinal INTEGER NOT NULL,
     pageNumber INTEGER,
     dim INTEGER,
+    signCode BLOB,
     text TEXT NOT NULL,
     searchText TEXT NOT NULL,
     vector BLOB,
     UNIQUE (documentId, ordinal)
   )`,
-  ...createFullTextIndex('chunkSearch', 'chunks'),
+  // A covering index, so that loading the sign codes reads neither text nor vectors.
+  'CREATE INDEX chunkSignCodes ON chunks (documentId, ordinal, signCode)',
+  // The Porter stemmer lets "returned" in a question match "return" in a document.
+  ...createFullTextIndex('chunkSearch', 'chunks', 'porter ascii'),
 ];
