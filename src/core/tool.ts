@@ -9,6 +9,7 @@ export type ToolErrorCode =
   | 'tool_server_version_unsupported'
   | 'tool_server_invalid_response'
   | 'tool_server_http_error'
+  | 'tool_server_timeout'
   | 'tool_request_rejected'
   | 'tool_input_unsupported'
   | 'tool_unavailable'
@@ -60,7 +61,8 @@ export type ToolRunStatus =
 export type ToolResultItem =
   | { type: 'text'; text: string }
   | { type: 'structured'; text: string }
-  | { type: 'image'; path: string; width: number; height: number }
+  /** `imageIndex` is an index into the `images` of the tool message. */
+  | { type: 'image'; imageIndex: number; width: number; height: number }
   /** `text` is empty for a link and for a binary resource. */
   | { type: 'resource'; uri: string; name: string; text: string }
   /** Content that the app cannot show, such as audio. */

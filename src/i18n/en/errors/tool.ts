@@ -28,6 +28,10 @@ export const toolErrors: ErrorTexts<ToolErrorCode> = {
     title: 'Server error',
     description: 'The server answered with status {{status}}. Try again later.',
   },
+  tool_server_timeout: {
+    title: 'Timed out',
+    description: 'The server didn’t answer within {{seconds}} seconds.',
+  },
   tool_request_rejected: { title: 'Request rejected', description: 'The server said: {{message}}' },
   tool_input_unsupported: {
     title: 'Tool needs more input',

@@ -27,6 +27,7 @@ export const toolErrors: ErrorTexts<ToolErrorCode> = {
     title: '服务器错误',
     description: '服务器返回了状态码 {{status}}。请稍后重试。',
   },
+  tool_server_timeout: { title: '已超时', description: '服务器在 {{seconds}} 秒内没有响应。' },
   tool_request_rejected: { title: '请求被拒绝', description: '服务器提示：{{message}}' },
   tool_input_unsupported: {
     title: '工具需要更多输入',

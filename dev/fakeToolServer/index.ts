@@ -1,0 +1,6 @@
+export { createTextResult, defineFakeTool, type FakeTool } from './fakeTool';
+export {
+  startFakeToolServer,
+  type FakeToolServer,
+  type FakeToolServerOptions,
+} from './startFakeToolServer';

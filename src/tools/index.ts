@@ -1,0 +1,19 @@
+export { isAutoApproved, type ToolApprovalDecision } from './approval';
+export {
+  createToolServer,
+  deleteToolServer,
+  loadToolServerForm,
+  updateToolServer,
+} from './editToolServer';
+export { formatToolResult, MAX_RESULT_LENGTH } from './formatToolResult';
+export { listOfferedTools, type OfferedTool } from './offeredTools';
+export { resolveToolCall } from './resolveToolCall';
+export {
+  listServerTools,
+  setToolAutoApprove,
+  setToolsEnabled,
+  type ToolSummary,
+} from './storedTools';
+export { createToolConnections, type ToolConnections } from './toolConnections';
+export { emptyToolServerForm, type ToolServerForm } from './toolServerForm';
+export { listToolServers, type ToolServerSummary } from './toolServers';
