@@ -2,9 +2,8 @@ import type { ErrorInfo } from './appError';
 import type { ConnectionStatus } from './http';
 import type { JsonObject } from './json';
 
-export type ProviderErrorCode =
+type CallErrorCode =
   | 'key_rejected'
-  | 'key_missing'
   | 'rate_limited'
   /** `rate_limited` with the provider's delay in `values.retryAfterSeconds`. */
   | 'rate_limited_with_delay'
@@ -24,6 +23,19 @@ export type ProviderErrorCode =
   | 'request_rejected'
   | 'reply_failed'
   | 'provider_response_invalid';
+
+type FormErrorCode =
+  | 'display_name_required'
+  | 'display_name_too_long'
+  | 'key_required'
+  | 'header_name_duplicate'
+  | 'parameter_out_of_range'
+  | 'parameter_not_integer'
+  | 'max_tokens_exceed_context'
+  | 'price_invalid'
+  | 'extra_body_invalid';
+
+export type ProviderErrorCode = CallErrorCode | FormErrorCode;
 
 export type ProviderKind =
   'hosted_gemini' | 'hosted_deepseek' | 'hosted_hf' | 'local_runner' | 'compatible';

@@ -66,10 +66,12 @@ export function reduceReply(reply: ChatReply, event: ChatStreamEvent): ChatReply
   }
 }
 
+/** Skips a marker in a code block, where it would change the code or break the closing fence. */
 function insertMarkers(content: string, markers: CitationMarker[], firstNumber: number): string {
-  const orderedMarkers = [...markers].sort(
-    (a, b) => a.contentIndex - b.contentIndex || a.citationIndex - b.citationIndex
-  );
+  const codeBlocks = [...content.matchAll(/```[^]*?(```|$)/g)];
+  const orderedMarkers = markers
+    .filter(marker => !codeBlocks.some(codeBlock => endsInMatch(marker, codeBlock)))
+    .sort((a, b) => a.contentIndex - b.contentIndex || a.citationIndex - b.citationIndex);
   let markedContent = '';
   let startIndex = 0;
   for (const { contentIndex, citationIndex } of orderedMarkers) {
@@ -77,4 +79,8 @@ function insertMarkers(content: string, markers: CitationMarker[], firstNumber: 
     startIndex = contentIndex;
   }
   return markedContent + content.slice(startIndex);
+}
+
+function endsInMatch({ contentIndex }: CitationMarker, match: RegExpExecArray): boolean {
+  return contentIndex > match.index && contentIndex <= match.index + match[0].length;
 }

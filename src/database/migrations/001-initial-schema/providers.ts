@@ -29,6 +29,8 @@ export const providerSchema = [
     inputPricePerMillionTokens REAL,
     outputPricePerMillionTokens REAL,
     isFavorite INTEGER NOT NULL,
+    listedValues TEXT,
+    fieldAdjustments TEXT,
     updatedAt INTEGER NOT NULL,
     UNIQUE (providerId, remoteId)
   )`,

@@ -7,11 +7,6 @@ export const providerErrors: ErrorTexts<ProviderErrorCode> = {
     description:
       '{{host}} answered {{status}}. Check that you copied the whole key and that it is still active.',
   },
-  key_missing: {
-    title: 'Key missing',
-    description:
-      'This phone doesn’t have the key for {{providerName}}. Open the provider and enter it again.',
-  },
   rate_limited: {
     title: 'Rate limited, retry later',
     description: '{{host}} is getting too many requests. Wait a moment, then try again.',
@@ -90,5 +85,29 @@ export const providerErrors: ErrorTexts<ProviderErrorCode> = {
   provider_response_invalid: {
     title: 'Unexpected answer',
     description: '{{host}} didn’t answer the way this kind of provider does. Check the base URL.',
+  },
+  display_name_required: { title: 'Name needed', description: 'Enter a name.' },
+  display_name_too_long: { title: 'Name too long', description: 'Use a shorter name.' },
+  key_required: { title: 'Key needed', description: 'Enter your API key for this provider.' },
+  header_name_duplicate: {
+    title: 'Header repeated',
+    description: 'This header is already in the list.',
+  },
+  parameter_out_of_range: {
+    title: 'Out of range',
+    description: 'Enter a number from {{min, number}} to {{max, number}}.',
+  },
+  parameter_not_integer: { title: 'Not a whole number', description: 'Enter a whole number.' },
+  max_tokens_exceed_context: {
+    title: 'No room for your messages',
+    description: 'Keep this below the context limit.',
+  },
+  price_invalid: {
+    title: 'Not a price',
+    description: 'Enter a price of 0 or more, or leave it empty.',
+  },
+  extra_body_invalid: {
+    title: 'Not a JSON object',
+    description: 'Enter a JSON object, such as {"top_k": 40}.',
   },
 };

@@ -6,10 +6,6 @@ export const providerErrors: ErrorTexts<ProviderErrorCode> = {
     title: '密钥被拒绝',
     description: '{{host}} 返回了 {{status}}。请检查密钥是否复制完整、是否仍然有效。',
   },
-  key_missing: {
-    title: '缺少密钥',
-    description: '这部手机上没有 {{providerName}} 的密钥。请打开该服务商并重新输入。',
-  },
   rate_limited: {
     title: '请求过于频繁，请稍后重试',
     description: '{{host}} 收到的请求过多。请稍等片刻再试。',
@@ -82,5 +78,23 @@ export const providerErrors: ErrorTexts<ProviderErrorCode> = {
   provider_response_invalid: {
     title: '无法识别的响应',
     description: '{{host}} 的响应与此类服务商的格式不符。请检查基础 URL。',
+  },
+  display_name_required: { title: '需要名称', description: '请输入名称。' },
+  display_name_too_long: { title: '名称过长', description: '请使用更短的名称。' },
+  key_required: { title: '需要密钥', description: '请输入该服务商的 API 密钥。' },
+  header_name_duplicate: { title: '请求头重复', description: '列表中已有该请求头。' },
+  parameter_out_of_range: {
+    title: '超出范围',
+    description: '请输入 {{min, number}} 到 {{max, number}} 之间的数字。',
+  },
+  parameter_not_integer: { title: '不是整数', description: '请输入整数。' },
+  max_tokens_exceed_context: {
+    title: '没有给消息留出空间',
+    description: '此值必须小于上下文上限。',
+  },
+  price_invalid: { title: '价格无效', description: '请输入不小于 0 的价格，或留空。' },
+  extra_body_invalid: {
+    title: '不是 JSON 对象',
+    description: '请输入 JSON 对象，例如 {"top_k": 40}。',
   },
 };
