@@ -1,0 +1,14 @@
+import { nativeModules } from '../../test/native/mocks';
+import { clipboard } from './clipboard';
+
+test('reads the system clipboard', async () => {
+  nativeModules.RNCClipboard.getString.mockResolvedValueOnce('pasted');
+
+  expect(await clipboard.getText()).toBe('pasted');
+});
+
+test('writes the system clipboard', () => {
+  clipboard.setText('copied');
+
+  expect(nativeModules.RNCClipboard.setString).toHaveBeenCalledWith('copied');
+});
