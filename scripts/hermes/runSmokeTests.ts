@@ -21,8 +21,8 @@ async function runSmokeTestFile(modulePath: string): Promise<boolean> {
   }
 }
 
-/** Runs each `test/hermes/*.smoke.ts` whose path contains `filter` in its own VM. */
-export async function runSmokeTests(filter = ''): Promise<void> {
+/** Runs each smoke test file whose path contains `filter` in its own VM, and returns a summary. */
+export async function runSmokeTests(filter = ''): Promise<string> {
   const filePaths = findFiles('test/hermes', /\.smoke\.ts$/).filter(path => path.includes(filter));
   if (filePaths.length === 0) throw new Error(`no smoke test matches filter "${filter}"`);
 
@@ -31,4 +31,5 @@ export async function runSmokeTests(filter = ''): Promise<void> {
     if (!(await runSmokeTestFile(filePath))) failedPaths.push(filePath);
   }
   if (failedPaths.length > 0) throw new Error(`smoke tests failed: ${failedPaths.join(', ')}`);
+  return `${filePaths.length} files`;
 }
