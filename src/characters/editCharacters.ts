@@ -2,6 +2,7 @@ import {
   createId,
   TEMPORARY_DIRECTORY,
   type CardSpec,
+  type Character,
   type CharacterFields,
   type JsonObject,
 } from '../core';
@@ -51,6 +52,18 @@ export async function updateCharacter(
     await characterTable.update(transaction, characterId, changes);
     if (previousPath && !keepsAvatar) await transaction.deleteAfterCommit([previousPath]);
   });
+}
+
+/** Creates a character when `characterId` is `null`. Resolves with the stored character. */
+export async function saveCharacter(
+  storage: FileStorage,
+  characterId: string | null,
+  draft: CharacterDraft
+): Promise<Character> {
+  if (characterId === null)
+    return getCharacter(storage.database, await createCharacter(storage, draft));
+  await updateCharacter(storage, characterId, draft);
+  return getCharacter(storage.database, characterId);
 }
 
 /** Resolves with the id of the copy, which has its own avatar file. */

@@ -11,7 +11,7 @@ export {
   createCharacter,
   deleteCharacter,
   duplicateCharacter,
-  updateCharacter,
+  saveCharacter,
   type CharacterDraft,
 } from './editCharacters';
 export { exportCard, type CardFileFormat } from './exportCard';
@@ -22,10 +22,25 @@ export {
   type ImportedCard,
   type RejectedCard,
 } from './importCard';
+export { DEFAULT_SCAN_DEPTH, getEntryTitle } from './lorebook';
+export {
+  applyEntryForm,
+  emptyLorebook,
+  emptyLorebookEntry,
+  entryFormSchema,
+  entryNumberRange,
+  filterEntries,
+  findUnsupportedKey,
+  formatKeys,
+  toEntryForm,
+  type EntryForm,
+  type IndexedEntry,
+} from './lorebookEditing';
 export {
   buildCharacterPrompt,
   type CharacterPrompt,
   type CharacterPromptInput,
 } from './prompt/buildCharacterPrompt';
+export { pickAvatar } from './pickAvatar';
 export { splitExampleDialogue } from './prompt/exampleDialogue';
 export { replaceMacros, splitAtMacros, type MacroContext } from './prompt/macros';

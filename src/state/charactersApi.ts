@@ -1,12 +1,11 @@
 import {
-  createCharacter,
   deleteCharacter,
   duplicateCharacter,
   findCharacterSummary,
   getCharacter,
   listCharacters,
   listRecentCharacters,
-  updateCharacter,
+  saveCharacter,
   type CharacterDraft,
 } from '../characters';
 import type { Character, CharacterSummary } from '../core';
@@ -30,16 +29,14 @@ const charactersApi = api.injectEndpoints({
       queryFn: createQueryFn(({ database }, id) => getCharacter(database, id)),
       providesTags: ['Character'],
     }),
-    createCharacter: build.mutation<string, CharacterDraft>({
-      queryFn: createQueryFn((services, draft) => createCharacter(services, draft)),
-      invalidatesTags: ['Character'],
-    }),
-    updateCharacter: build.mutation<void, { characterId: string; draft: CharacterDraft }>({
-      queryFn: createQueryFn((services, { characterId, draft }) =>
-        updateCharacter(services, characterId, draft)
-      ),
-      invalidatesTags: ['Character', 'ChatList'],
-    }),
+    saveCharacter: build.mutation<Character, { characterId: string | null; draft: CharacterDraft }>(
+      {
+        queryFn: createQueryFn((services, { characterId, draft }) =>
+          saveCharacter(services, characterId, draft)
+        ),
+        invalidatesTags: ['Character', 'ChatList'],
+      }
+    ),
     duplicateCharacter: build.mutation<string, { characterId: string; name: string }>({
       queryFn: createQueryFn((services, { characterId, name }) =>
         duplicateCharacter(services, characterId, name)
@@ -54,12 +51,11 @@ const charactersApi = api.injectEndpoints({
 });
 
 export const {
-  useCreateCharacterMutation,
   useDeleteCharacterMutation,
   useDuplicateCharacterMutation,
   useGetCharacterQuery,
   useGetCharacterSummaryQuery,
   useListCharactersQuery,
   useListRecentCharactersQuery,
-  useUpdateCharacterMutation,
+  useSaveCharacterMutation,
 } = charactersApi;

@@ -1,9 +1,8 @@
 import type { Lorebook, LorebookEntry } from '../../core';
 import { estimateTokens } from '../../text';
+import { DEFAULT_SCAN_DEPTH, getRequiredSecondaryKeys } from '../lorebook';
 import { replaceNameMacros, type MacroContext } from './macros';
 import { createPatternMatcher, isPatternKey, type PatternMatcher } from './patternKeys';
-
-export const DEFAULT_SCAN_DEPTH = 2;
 
 // These bound the work per request, whatever the length of the messages and of the entries.
 const MAX_SCANNED_LENGTH = 16_000;
@@ -70,10 +69,6 @@ function createEntryPredicate(
     const secondaryKeys = getRequiredSecondaryKeys(entry);
     return secondaryKeys.length === 0 || secondaryKeys.some(key => containsKey(key, entry));
   };
-}
-
-export function getRequiredSecondaryKeys(entry: LorebookEntry): string[] {
-  return entry.selective ? (entry.secondary_keys ?? []) : [];
 }
 
 /** Fills `tokenBudget` from the highest priority down, and keeps the order of `entries`. */

@@ -1,4 +1,5 @@
 import type { CharacterFields, LorebookEntry } from '../../core';
+import { precedesCharacter } from '../lorebook';
 import { activateLorebook } from './activateLorebook';
 import { splitExampleDialogue } from './exampleDialogue';
 import { hashText, replaceMacros, type MacroContext } from './macros';
@@ -82,10 +83,6 @@ function listSystemSections(
     addLabel('About {{user}}', userDescription),
     hasOriginalMacro ? '' : (modelPrompt ?? ''),
   ];
-}
-
-export function precedesCharacter(entry: LorebookEntry): boolean {
-  return entry.position === 'before_char';
 }
 
 function getEntryText(entry: LorebookEntry): string {
