@@ -4,12 +4,8 @@ import { createTestServices, type TestServices } from '../../test/support/create
 import { TEMPORARY_DIRECTORY } from '../core';
 import { saveImageBytes } from '../imageFiles';
 import { getCharacter, listCharacters } from './characterTable';
-import {
-  createCharacter,
-  deleteCharacter,
-  duplicateCharacter,
-  updateCharacter,
-} from './editCharacters';
+import { deleteCharacter } from './deleteCharacter';
+import { createCharacter, duplicateCharacter, updateCharacter } from './editCharacters';
 
 let services: TestServices;
 
@@ -70,7 +66,7 @@ test('deletes the avatar of a deleted character but not that of its duplicate', 
   const characterId = await createCharacter(services, await createDraftWithAvatar());
   const copyId = await duplicateCharacter(services, characterId, 'Maren copy');
 
-  await deleteCharacter(services, characterId);
+  await deleteCharacter(services, characterId, 'Sam');
 
   const copy = await getCharacter(services.database, copyId);
   expect(await listAvatarPaths()).toEqual([copy.avatarPath]);

@@ -82,15 +82,6 @@ export async function duplicateCharacter(
   );
 }
 
-/** The character's chats keep their messages. */
-export async function deleteCharacter(storage: FileStorage, characterId: string): Promise<void> {
-  await runFileTransaction(storage, [], async transaction => {
-    const { avatarPath } = await getCharacter(transaction, characterId);
-    await characterTable.delete(transaction, characterId);
-    if (avatarPath) await transaction.deleteAfterCommit([avatarPath]);
-  });
-}
-
 function assignAvatarPath(temporaryPath: string | null): {
   avatarPath: string | null;
   newFiles: NewFile[];

@@ -7,9 +7,9 @@ export {
   listRecentCharacters,
 } from './characterTable';
 export { splitCommaList } from './commaList';
+export { deleteCharacter } from './deleteCharacter';
 export {
   createCharacter,
-  deleteCharacter,
   duplicateCharacter,
   saveCharacter,
   type CharacterDraft,

@@ -43,8 +43,10 @@ const charactersApi = api.injectEndpoints({
       ),
       invalidatesTags: ['Character'],
     }),
-    deleteCharacter: build.mutation<void, string>({
-      queryFn: createQueryFn(deleteCharacter),
+    deleteCharacter: build.mutation<void, { characterId: string; userName: string }>({
+      queryFn: createQueryFn((services, { characterId, userName }) =>
+        deleteCharacter(services, characterId, userName)
+      ),
       invalidatesTags: ['Character', 'ChatList', 'Chat', 'Message'],
     }),
   }),

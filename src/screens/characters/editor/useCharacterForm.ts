@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useForm, type Control, type Resolver } from 'react-hook-form';
+import { useForm, type Control, type ResolverResult } from 'react-hook-form';
 
 import { emptyCharacterFields, type CharacterDraft } from '../../../characters';
 import { useSnackbar } from '../../../components';
@@ -12,11 +12,6 @@ export type CharacterFormValues = Omit<CharacterDraft, 'characterBook'>;
 export interface CharacterFormProps {
   control: Control<CharacterFormValues>;
 }
-
-const requireName: Resolver<CharacterFormValues> = values =>
-  values.name.trim() === ''
-    ? { values: {}, errors: { name: { type: 'required' } } }
-    : { values, errors: {} };
 
 export function useCharacterForm(initialCharacter: Character | null) {
   const { showError } = useSnackbar();
@@ -69,6 +64,11 @@ export function useCharacterForm(initialCharacter: Character | null) {
     isSaving,
     saveChanges,
   };
+}
+
+function requireName(values: CharacterFormValues): ResolverResult<CharacterFormValues> {
+  if (values.name.trim() === '') return { values: {}, errors: { name: { type: 'required' } } };
+  return { values, errors: {} };
 }
 
 function toFormValues(character: Character | null): CharacterFormValues {
