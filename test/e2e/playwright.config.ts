@@ -1,0 +1,5 @@
+import { defineConfig } from '@playwright/test';
+
+import { sharedConfig } from '../chromium/sharedConfig';
+
+export default defineConfig(sharedConfig, { forbidOnly: true });
