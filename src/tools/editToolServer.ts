@@ -55,6 +55,7 @@ export async function updateToolServer(
   const isKeyMissing = server.lastError?.code === 'key_missing';
   if (hasSameEndpoint(savedForm, form) && !isKeyMissing) {
     const { name, enabled } = form;
+    if (!enabled) await toolConnections.disconnectServer(serverId);
     return toolServersTable.update(database, serverId, { name, enabled, updatedAt: Date.now() });
   }
 

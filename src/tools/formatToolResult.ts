@@ -1,31 +1,24 @@
 import type { ToolResultItem, ToolRun } from '../core';
-import { TIMEOUT_SECONDS } from './mcp/runWithTimeout';
 
 export const MAX_RESULT_LENGTH = 50_000;
 export const ITEM_SEPARATOR = '\n\n';
 
-const UNKNOWN_OUTCOME = 'The tool may have run, so check its effect before calling it again.';
-
 /** Returns the content of the tool message that the model receives for `run`. */
 export function formatToolResult(run: ToolRun): string {
-  switch (run.status) {
-    case 'finished':
-      return formatItems(run);
-    case 'denied':
-      return 'User denied';
-    case 'failed':
-      if (run.error?.code === 'connection_lost')
-        return `Error: the connection was lost. ${UNKNOWN_OUTCOME}`;
-      return `Error: ${run.error?.detail ?? formatItems(run)}`;
-    case 'timed_out':
-      return `Error: the call timed out after ${TIMEOUT_SECONDS} seconds. ${UNKNOWN_OUTCOME}`;
-    case 'awaiting_approval':
-    case 'cancelled':
-      return 'Error: the call was cancelled. The tool did not run.';
-    case 'running':
-    case 'interrupted':
-      return `Error: the call was interrupted. ${UNKNOWN_OUTCOME}`;
-  }
+  if (run.status === 'finished') return formatItems(run);
+  if (run.status === 'denied') return 'User denied';
+
+  const message = `Error: ${describeFailure(run)}`;
+  return isOutcomeUnknown(run)
+    ? `${message}\nThe tool may have run, so check its effect before calling it again.`
+    : message;
+}
+
+/** Whether the call may have reached the server, although no response arrived. */
+export function isOutcomeUnknown({ status, error }: ToolRun): boolean {
+  return (
+    ['running', 'interrupted', 'timed_out'].includes(status) || error?.code === 'connection_lost'
+  );
 }
 
 export function formatResultItem(item: ToolResultItem): string {
@@ -47,4 +40,17 @@ function formatItems({ items, isTruncated }: ToolRun): string {
   if (isTruncated) parts.push(`[Truncated to the first ${MAX_RESULT_LENGTH} characters]`);
   // Several providers reject an empty message.
   return parts.join(ITEM_SEPARATOR) || '[No content]';
+}
+
+function describeFailure(run: ToolRun): string {
+  switch (run.status) {
+    case 'awaiting_approval':
+    case 'cancelled':
+      return 'the call was cancelled and the tool did not run';
+    case 'running':
+    case 'interrupted':
+      return 'the call was interrupted';
+    default:
+      return run.error?.detail ?? formatItems(run);
+  }
 }

@@ -5,7 +5,7 @@ export {
   loadToolServerForm,
   updateToolServer,
 } from './editToolServer';
-export { formatToolResult, MAX_RESULT_LENGTH } from './formatToolResult';
+export { formatToolResult, isOutcomeUnknown, MAX_RESULT_LENGTH } from './formatToolResult';
 export { listOfferedTools, type OfferedTool } from './offeredTools';
 export { resolveToolCall } from './resolveToolCall';
 export {

@@ -1,6 +1,6 @@
 import { AppError, createCancellationError, throwIfCancelled } from '../../core';
 
-export const TIMEOUT_SECONDS = 60;
+const TIMEOUT_SECONDS = 60;
 
 /**
  * Rejects and aborts `operation` as soon as one of `signals` aborts or the timeout passes. Progress
@@ -19,7 +19,7 @@ export function runWithTimeout<Result>(
     };
     const handleAbort = () => abortOperation(createCancellationError());
     const timer = setTimeout(() => {
-      const detail = `no response within ${TIMEOUT_SECONDS} s`;
+      const detail = `the request timed out after ${TIMEOUT_SECONDS} s`;
       abortOperation(new AppError('tool_server_timeout', detail, { seconds: TIMEOUT_SECONDS }));
     }, TIMEOUT_SECONDS * 1000);
 
