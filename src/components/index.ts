@@ -25,6 +25,7 @@ export { TextInput } from './fields/TextInput';
 export { TextPreviewRow } from './fields/TextPreviewRow';
 export { AppBar, ChatAppBar, RootAppBar } from './layout/AppBar';
 export {
+  FormFlatList,
   FormScrollView,
   Screen,
   ScreenFooter,
@@ -33,6 +34,7 @@ export {
 } from './layout/Screen';
 export { TabBar } from './layout/TabBar';
 export { ActivityCard, ActivityRow } from './lists/ActivityRow';
+export { DeleteRow } from './lists/DeleteRow';
 export { getRowPosition, ListGroup, RowDivider, type RowPosition } from './lists/ListGroup';
 export { ListItem } from './lists/ListItem';
 export { Footnote, Section, SectionHeader } from './lists/Section';

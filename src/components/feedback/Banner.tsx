@@ -12,6 +12,7 @@ import { Button, type ButtonProps } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
+import { Spinner } from './progress';
 
 export const toneIcons: Record<Tone, IconComponent> = {
   neutral: Info,
@@ -24,6 +25,8 @@ export const toneIcons: Record<Tone, IconComponent> = {
 export interface BannerProps {
   tone?: Tone;
   icon?: IconComponent;
+  /** Shows a spinner in place of the icon. */
+  loading?: boolean;
   title: string;
   description?: string;
   /** Buttons below the text. They are outlined, unless one sets `variant: 'filled'`. */
@@ -40,6 +43,7 @@ export interface BannerProps {
 export function Banner({
   tone = 'neutral',
   icon = toneIcons[tone],
+  loading,
   title,
   description,
   actions = [],
@@ -64,7 +68,7 @@ export function Banner({
         { backgroundColor: colors[container] },
       ]}
     >
-      <Icon icon={icon} color={foreground} />
+      {loading ? <Spinner size={20} color={foreground} /> : <Icon icon={icon} color={foreground} />}
       <View style={styles.body}>
         <View
           accessible

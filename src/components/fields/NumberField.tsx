@@ -23,7 +23,7 @@ export interface NumberFieldProps {
   /** Reports a valid value once an edit ends, for settings that have no Save button. */
   onCommit?: (value: number | null) => void;
   min: number;
-  max: number;
+  max?: number;
   /** The minimum number of decimal places shown. With 0, only whole numbers are valid. */
   fractionDigits?: number;
   /** Makes `null` valid. It reads as `placeholder`. */
@@ -48,7 +48,7 @@ export function NumberField({
   onChange,
   onCommit,
   min,
-  max,
+  max = Infinity,
   fractionDigits = 0,
   optional = false,
   placeholder,
@@ -71,10 +71,7 @@ export function NumberField({
     value === null
       ? optional
       : value >= min && value <= max && (!isInteger || Number.isInteger(value));
-  const range = { min: formatNumber(min), max: formatNumber(max) };
-  const message = isValid
-    ? error
-    : t(isInteger ? 'number.integerRange' : 'number.decimalRange', range);
+  const message = isValid ? error : formatRangeError();
   const unsetText = placeholder ?? (optional ? t('number.auto') : '');
   const text = typedText ?? formatValue(value);
   const inputWidth =
@@ -92,6 +89,11 @@ export function NumberField({
     const paddedDigits = number.toFixed(fractionDigits);
     const decimalDigits = Number(paddedDigits) === number ? paddedDigits : String(number);
     return prefix + (isInteger ? formatNumber(number) : decimalDigits) + suffix;
+  }
+
+  function formatRangeError(): string {
+    if (max === Infinity) return t('number.minimum', { min });
+    return t(isInteger ? 'number.integerRange' : 'number.decimalRange', { min, max });
   }
 
   function parseText(inputText: string) {

@@ -5,7 +5,10 @@ import { createStyles, useTheme } from '../../theme';
 import { NumberField, type NumberFieldProps } from './NumberField';
 
 /** A `NumberField` with a slider below it. */
-export function SliderField({ step, ...fieldProps }: NumberFieldProps & { step: number }) {
+export function SliderField({
+  step,
+  ...fieldProps
+}: NumberFieldProps & { max: number; step: number }) {
   const { label, value, min, max, onChange, onCommit } = fieldProps;
   const { t } = useTranslation();
   const { colors } = useTheme();

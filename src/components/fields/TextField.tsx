@@ -28,7 +28,7 @@ export interface TextFieldProps extends TextInputProps {
 export function TextField({
   label,
   error,
-  invalid = !!error,
+  invalid,
   hint,
   secret,
   trailing,
@@ -40,8 +40,9 @@ export function TextField({
   const styles = useStyles();
   const { isFocused, focusHandlers } = useFocusState(inputProps);
   const [isRevealed, setIsRevealed] = useState(false);
-  const isHighlighted = invalid || isFocused;
-  const highlightColor = invalid ? 'error' : 'accent';
+  const isInvalid = invalid || !!error;
+  const isHighlighted = isInvalid || isFocused;
+  const highlightColor = isInvalid ? 'error' : 'accent';
   const showsKeySuffix = secret === 'key' && !isRevealed && !isFocused && inputProps.value !== '';
 
   return (

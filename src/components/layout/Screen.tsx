@@ -1,13 +1,17 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode } from 'react';
-import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { FlatList, ScrollView, View, type FlatListProps, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '../../theme';
 
-/** Leaves space below the focused input for its error or hint. */
-const KEYBOARD_BOTTOM_OFFSET = 64;
+const formScrollProps = {
+  // Leaves space below the focused input for its error or hint.
+  bottomOffset: 64,
+  keyboardShouldPersistTaps: 'handled',
+  keyboardDismissMode: 'interactive',
+} as const;
 
 /** The root of every screen. It keeps its children inside the safe area. */
 export function Screen({ children }: { children: ReactNode }) {
@@ -40,11 +44,23 @@ export function FormScrollView({ contentContainerStyle, ...scrollProps }: Scroll
   const styles = useStyles();
   return (
     <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_BOTTOM_OFFSET}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive"
+      {...formScrollProps}
       contentContainerStyle={[styles.content, styles.blocks, contentContainerStyle]}
       {...scrollProps}
+    />
+  );
+}
+
+/** A virtualised list whose header is a form. It keeps the focused field above the keyboard. */
+export function FormFlatList<Item>(listProps: FlatListProps<Item>) {
+  const styles = useStyles();
+  return (
+    <FlatList
+      renderScrollComponent={props => <KeyboardAwareScrollView {...props} {...formScrollProps} />}
+      // On Android, clipping detaches an input that scrolls out of view, which closes the keyboard.
+      removeClippedSubviews={false}
+      contentContainerStyle={styles.content}
+      {...listProps}
     />
   );
 }
@@ -63,7 +79,6 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: {
     flexGrow: 1,
-    gap: 0,
     paddingHorizontal: spacing.screenMargin,
     paddingTop: spacing.space4,
     paddingBottom: spacing.space16,

@@ -26,8 +26,9 @@ export const common = {
     default: 'Default {{value}}',
     restoreDefault: '{{label}}: restore default {{value}}',
     slider: '{{label}} slider',
-    decimalRange: 'Enter a number from {{min}} to {{max}}.',
-    integerRange: 'Enter a whole number from {{min}} to {{max}}.',
+    minimum: 'Enter a number of {{min, number}} or more.',
+    decimalRange: 'Enter a number from {{min, number}} to {{max, number}}.',
+    integerRange: 'Enter a whole number from {{min, number}} to {{max, number}}.',
   },
   discard: {
     title: 'Discard changes?',

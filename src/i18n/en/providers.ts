@@ -1,1 +1,120 @@
-export const providers = {};
+export const providers = {
+  title: 'Providers',
+  addProvider: 'Add a provider',
+  firstRun: {
+    welcome: 'Welcome to Keyfold',
+    title: 'Add a provider to start',
+    description: 'Bring your own key, or connect to a model running on your own computer.',
+    destinations: { hosted: 'Hosted models', computer: 'Your computer', server: 'Your own server' },
+    storage: {
+      title: 'Stored on this phone',
+      description: 'Chats, documents and images. No account.',
+    },
+    keys: {
+      title: 'Keys stay in the keystore',
+      description: 'Left out of backups unless you add them.',
+    },
+    collection: {
+      title: 'We collect nothing',
+      description: 'Keyfold only contacts addresses you add.',
+    },
+  },
+  groups: {
+    hosted: { name: 'Hosted', detail: 'Needs an API key', subtitle: 'Hosted provider' },
+    local_runner: {
+      name: 'Local runner',
+      detail: 'Works without internet',
+      subtitle: 'Local runner',
+    },
+    compatible: {
+      name: 'Compatible',
+      detail: 'Chat-completions API',
+      subtitle: 'Compatible provider',
+    },
+  },
+  presets: {
+    gemini: { title: 'Gemini', description: 'Chat, images, embeddings, web search' },
+    deepseek: { title: 'DeepSeek', description: 'Chat, reasoning and tools' },
+    hugging_face: { title: 'Hugging Face', description: 'Open models, hosted for you' },
+    ollama: { title: 'Ollama', description: 'Usually on port 11434' },
+    lm_studio: { title: 'LM Studio', description: 'Usually on port 1234' },
+    llama_cpp: { title: 'llama.cpp', description: 'Usually on port 9931 or 8080' },
+    other_runner: { title: 'Another runner', description: 'Any model server on your network' },
+    custom: { title: 'Custom endpoint', description: 'Your own address, key and headers' },
+  },
+  status: { ok: 'Connected', untested: 'Untested', pending: 'Testing', error: 'Error' },
+  list: {
+    modelCount_one: '{{count, number}} model',
+    modelCount_other: '{{count, number}} models',
+    testAll: 'Test all providers',
+    stopTesting: 'Stop testing',
+    privacyNote: 'Keyfold contacts a provider only when you test or use it.',
+  },
+  editor: {
+    title: 'Provider',
+    namePlaceholder: 'Name this provider',
+    name: 'Display name',
+    baseUrl: 'Base URL',
+    chatUrl: 'Chats are sent to {{url}}',
+    runnerUrlHint: 'Use your computer’s network address, not localhost.',
+    apiKey: 'API key',
+    requiredKeyPlaceholder: 'Paste your key',
+    optionalKeyPlaceholder: 'Optional',
+    keystoreNote: 'Your key is kept in this phone’s secure keystore.',
+  },
+  headers: {
+    title: 'Extra headers',
+    subtitle: 'Sent with every request to this provider',
+    count_one: '{{count}} header',
+    count_other: '{{count}} headers',
+    invalid: 'Needs fixing',
+    section: 'Header {{number}}',
+    name: 'Header name',
+    value: 'Header value',
+    add: 'Add header',
+    remove: 'Remove',
+    keystoreNote: 'Header values are kept in this phone’s secure keystore.',
+  },
+  test: {
+    start: 'Test and fetch models',
+    again: 'Test again',
+    contacting: 'Contacting {{host}}',
+    found_one: 'Found {{count, number}} model in {{duration}}',
+    found_other: 'Found {{count, number}} models in {{duration}}',
+    pasteKey: 'Paste new key',
+    clipboardEmpty: 'Copy your key first',
+  },
+  keepKey: {
+    title: 'Send your key to a new address?',
+    message:
+      'Your key and header values were saved for {{savedOrigin}}. If you keep them, they will be sent to {{newOrigin}}.',
+    remove: 'Remove them',
+    keep: 'Keep them',
+    confirm: 'Continue',
+  },
+  cleartext: {
+    title: 'Use an unencrypted address?',
+    message:
+      '{{host}} is on the internet, and http:// isn’t encrypted. Others on the way could read your key and your messages.',
+    confirm: 'Use anyway',
+  },
+  models: {
+    title: 'Models',
+    titleWithCount: 'Models · {{modelCount, number}}',
+    empty: 'No models yet',
+    emptyUntested: 'They appear here after a successful test.',
+    emptyConnected: 'The server lists none. Load one there, or add a model ID.',
+    huggingFaceNote:
+      'Hugging Face lists only chat models. For an image or embedding model, add its ID, then turn on that capability in its settings.',
+    add: 'Add model ID',
+    addMessage:
+      'For a model that the provider doesn’t list. Enter the ID exactly as its API expects it.',
+    id: 'Model ID',
+  },
+  delete: {
+    action: 'Delete provider',
+    title: 'Delete “{{name}}”?',
+    message:
+      'Its key and its models will be removed from this phone. Chats that used them keep their messages.',
+  },
+};

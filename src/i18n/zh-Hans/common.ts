@@ -28,8 +28,9 @@ export const common: typeof english = {
     default: '默认 {{value}}',
     restoreDefault: '{{label}}：恢复默认 {{value}}',
     slider: '{{label}}滑块',
-    decimalRange: '请输入 {{min}} 到 {{max}} 之间的数字。',
-    integerRange: '请输入 {{min}} 到 {{max}} 之间的整数。',
+    minimum: '请输入不小于 {{min, number}} 的数字。',
+    decimalRange: '请输入 {{min, number}} 到 {{max, number}} 之间的数字。',
+    integerRange: '请输入 {{min, number}} 到 {{max, number}} 之间的整数。',
   },
   discard: {
     title: '放弃更改？',
