@@ -39,10 +39,9 @@ const providersApi = api.injectEndpoints({
       }),
       providesTags: ['Model', 'Provider'],
     }),
-    addModel: build.mutation({
-      queryFn: createQueryFn(
-        ({ database }, { providerId, remoteId }: Pick<Model, 'providerId' | 'remoteId'>) =>
-          addModel(database, providerId, remoteId)
+    addModel: build.mutation<Model, Pick<Model, 'providerId' | 'remoteId'>>({
+      queryFn: createQueryFn(({ database }, { providerId, remoteId }) =>
+        addModel(database, providerId, remoteId)
       ),
       invalidatesTags: ['Model', 'Provider'],
     }),

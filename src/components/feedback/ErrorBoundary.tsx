@@ -1,4 +1,4 @@
-import { Component, type ReactNode } from 'react';
+import { Component, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { toErrorInfo, type ErrorInfo } from '../../core';
@@ -8,12 +8,23 @@ import { OverlayProvider } from '../overlays/Overlay';
 import { AppLogo } from '../primitives/AppLogo';
 import { ErrorBanner } from './ErrorBanner';
 
+interface FallbackProps {
+  error: unknown;
+  onRetry: () => void;
+}
+
+interface ErrorBoundaryProps {
+  /** Defaults to `ErrorScreen`. */
+  Fallback?: ComponentType<FallbackProps>;
+  children: ReactNode;
+}
+
 interface ErrorBoundaryState {
   error: ErrorInfo | null;
 }
 
-/** Replaces children that throw while rendering with an `ErrorScreen`. */
-export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBoundaryState> {
+/** Replaces children that throw while rendering with `Fallback`. */
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
   override state: ErrorBoundaryState = { error: null };
 
   static getDerivedStateFromError(error: unknown): ErrorBoundaryState {
@@ -22,13 +33,14 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
 
   override render() {
     const { error } = this.state;
-    if (!error) return this.props.children;
-    return <ErrorScreen error={error} onRetry={() => this.setState({ error: null })} />;
+    const { Fallback = ErrorScreen, children } = this.props;
+    if (!error) return children;
+    return <Fallback error={error} onRetry={() => this.setState({ error: null })} />;
   }
 }
 
 /** A failure that leaves nothing else to show. It needs neither the store nor navigation. */
-export function ErrorScreen({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+export function ErrorScreen({ error, onRetry }: FallbackProps) {
   const styles = useStyles();
   return (
     <OverlayProvider>
