@@ -5,12 +5,12 @@ import { restrictCapabilities, type ProviderAdapter } from './adapter';
 import type { RemoteModel } from './chatProvider';
 import type { ProviderClient } from './requests/providerClient';
 
-/** How servers refuse a chat request without messages once they have accepted its key. */
-const EXPECTED_KEY_CHECK_ERRORS: ErrorCode[] = [
-  'request_rejected',
-  'model_unknown',
-  'provider_overloaded',
-  'reply_failed',
+/** Servers refuse a chat request without messages in many ways. Only these fail the key check. */
+const KEY_CHECK_FAILURES: ErrorCode[] = [
+  'key_rejected',
+  'cancelled',
+  'redirect_refused',
+  'redirect_followed',
 ];
 
 /** Lists the models and proves the key, which a public model list does not. */
@@ -18,24 +18,35 @@ export async function fetchModels(
   client: ProviderClient,
   adapter: ProviderAdapter
 ): Promise<RemoteModel[]> {
-  const models = await adapter.listModels(client).catch((error: unknown) => {
-    if (hasErrorCode(error, 'endpoint_not_found') && adapter.buildKeyCheckBody) return null;
-    throw error;
-  });
+  let models: RemoteModel[];
   try {
-    await checkKey(client, adapter, models?.find(model => model.caps.includes('chat'))?.remoteId);
+    models = await adapter.listModels(client);
   } catch (error) {
-    // A server needs only one of the two endpoints: it can lack a list, or serve no chat.
-    const hasOnlyModelList = models !== null && hasErrorCode(error, 'endpoint_not_found');
-    const isExpected = EXPECTED_KEY_CHECK_ERRORS.includes(toErrorInfo(error).code);
-    if (!hasOnlyModelList && !isExpected) throw error;
+    if (!hasErrorCode(error, 'endpoint_not_found')) throw error;
+    // A server that has a chat endpoint but no list works with models that are added by id.
+    const hasChatEndpoint = (await checkKey(client, adapter)) === 'request_rejected';
+    if (hasChatEndpoint) return [];
+    throw error;
   }
-  return (models ?? []).map(model => restrictCapabilities(model, adapter));
+  await checkKey(client, adapter, models.find(model => model.caps.includes('chat'))?.remoteId);
+  return models.map(model => restrictCapabilities(model, adapter));
 }
 
-async function checkKey(client: ProviderClient, adapter: ProviderAdapter, remoteId?: string) {
+/** Returns the error code with which the server refused the request, if it did. */
+async function checkKey(
+  client: ProviderClient,
+  adapter: ProviderAdapter,
+  remoteId?: string
+): Promise<ErrorCode | null> {
   const body = adapter.buildKeyCheckBody?.(remoteId);
-  if (!body) return;
-  const path = adapter.chat.getPath(remoteId ?? '');
-  await client.requestJson({ path, purpose: 'key_check', body }, z.unknown());
+  if (!body) return null;
+  try {
+    const path = adapter.chat.getPath(remoteId ?? '');
+    await client.requestJson({ path, purpose: 'key_check', body }, z.unknown());
+    return null;
+  } catch (error) {
+    const { code } = toErrorInfo(error);
+    if (KEY_CHECK_FAILURES.includes(code)) throw error;
+    return code;
+  }
 }

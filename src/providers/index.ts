@@ -1,6 +1,6 @@
 export type * from './chatProvider';
 export { createEmptyReply, reduceReply, type ChatReply } from './chatReply';
-export { decodeFieldError } from './forms/fieldSchemas';
+export * from './forms/fieldSchemas';
 export {
   createModelSettingsForm,
   modelParametersSchema,
