@@ -4,7 +4,7 @@ import type { Root } from 'react-dom/client';
 
 import { App } from '../../src/App';
 import { createBrowserPlatform } from './createBrowserPlatform';
-import { getDeviceState, subscribeToDeviceState, updateDeviceState } from './deviceState';
+import { getDeviceState, subscribeToDeviceState } from './deviceState';
 import { installReactNativeApis } from './reactNativeApis';
 import { openStorageSocket } from './storageSocket';
 import { SystemBars } from './SystemBars';
