@@ -14,12 +14,16 @@ export function SliderField({
   const { colors } = useTheme();
   const styles = useStyles();
   const hasValue = value !== null && !Number.isNaN(value);
+  const thumbPosition = hasValue ? Math.min(Math.max(value, min), max) : (min + max) / 2;
 
   return (
     <NumberField {...fieldProps}>
       <Slider
         accessibilityLabel={t('number.slider', { label })}
-        value={hasValue ? Math.min(Math.max(value, min), max) : (min + max) / 2}
+        aria-valuemin={min}
+        aria-valuemax={max}
+        aria-valuenow={thumbPosition}
+        value={thumbPosition}
         minimumValue={min}
         maximumValue={max}
         step={step}
