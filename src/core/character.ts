@@ -1,4 +1,5 @@
-export type CharacterErrorCode = 'card_not_recognized' | 'card_too_large' | 'card_text_too_large';
+export type CharacterErrorCode =
+  'card_not_recognized' | 'card_format_invalid' | 'card_too_large' | 'card_text_too_large';
 
 /** The `spec` field of a card. A version 1 card has none. */
 export type CardSpec = 'v1' | 'chara_card_v2' | 'chara_card_v3';

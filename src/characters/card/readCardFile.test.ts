@@ -91,17 +91,23 @@ test('returns no avatar for a truncated image whose card is complete', () => {
 });
 
 test.each([
-  ['an empty file', new Uint8Array()],
   ['a PNG without text', createPng()],
   ['a PNG with other text', createPngWithChunks([createChunk('tEXt', 'parameters\0', base64)])],
   [
     'a PNG with only an asset',
     createPngWithChunks([createChunk('tEXt', 'chara-ext-asset_:0\0', base64)]),
   ],
-  ['a JPEG', createJpeg()],
-  ['truncated JSON', Buffer.from(json.slice(0, -1))],
+  ['other JSON', Buffer.from('{}')],
 ])('does not recognise %s', (_name, bytes) => {
   expect(getErrorCode(bytes)).toBe('card_not_recognized');
+});
+
+test.each([
+  ['an empty file', new Uint8Array()],
+  ['a JPEG', createJpeg()],
+  ['JSON with a trailing comma', Buffer.from('{ "name": "Maren", "first_mes": "", }')],
+])('reports %s as neither PNG nor valid JSON', (_name, bytes) => {
+  expect(getErrorCode(bytes)).toBe('card_format_invalid');
 });
 
 test('stops inflating a chunk at the limit', () => {
@@ -124,7 +130,9 @@ test.each([
 ])('either reads or does not recognise a corrupt %s card', (_name, bytes) => {
   fc.assert(
     fc.property(generateCorruptBytes(bytes), corruptBytes => {
-      expect([null, 'card_not_recognized']).toContain(getErrorCode(corruptBytes));
+      expect([null, 'card_not_recognized', 'card_format_invalid']).toContain(
+        getErrorCode(corruptBytes)
+      );
     }),
     { numRuns: 500 }
   );

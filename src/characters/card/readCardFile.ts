@@ -10,7 +10,7 @@ export interface CardFile extends ParsedCard {
   avatarPng: Uint8Array | null;
 }
 
-/** Reads a PNG or JSON card. Throws `card_not_recognized` or `card_text_too_large`. */
+/** Throws `card_format_invalid`, `card_not_recognized` or `card_text_too_large`. */
 export function readCardFile(bytes: Uint8Array): CardFile {
   const cardFile = isPng(bytes) ? readPngCard(bytes) : readJsonCard(bytes);
   if (!cardFile) {
@@ -20,7 +20,11 @@ export function readCardFile(bytes: Uint8Array): CardFile {
 }
 
 function readJsonCard(bytes: Uint8Array): CardFile | null {
-  const card = parseCard(tryDecodeJson(() => bytes));
+  const value = tryDecodeJson(() => bytes);
+  if (value === undefined) {
+    throw new AppError('card_format_invalid', `${bytes.length} bytes are neither PNG nor JSON`);
+  }
+  const card = parseCard(value);
   return card && { ...card, avatarPng: null };
 }
 

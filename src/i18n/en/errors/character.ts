@@ -6,6 +6,10 @@ export const characterErrors: ErrorTexts<CharacterErrorCode> = {
     title: 'Not a recognised card',
     description: 'This file has no card data.',
   },
+  card_format_invalid: {
+    title: 'Not a recognised card',
+    description: 'This file is neither a PNG nor valid UTF-8 JSON.',
+  },
   card_too_large: {
     title: 'Card too large',
     description: 'A card file can be up to {{maxMegabytes}} MB.',
