@@ -1,3 +1,4 @@
+import { createPickedFile, type ScriptedFile } from '../../dev/node/scriptedDevice';
 import {
   createCardPng,
   createCharacterDraft,
@@ -6,7 +7,6 @@ import {
 } from '../../test/fixtures/cards';
 import { createJpeg, createPng } from '../../test/fixtures/imageFiles';
 import { createTestServices, type TestServices } from '../../test/support/createTestServices';
-import { createPickedFile, type TestFile } from '../../test/support/testDevice';
 import { AppError, TEMPORARY_DIRECTORY, type JsonObject } from '../core';
 import { readPngChunks, saveImageBytes } from '../imageFiles';
 import { decodeText } from '../text';
@@ -61,7 +61,7 @@ beforeEach(async () => {
   services = await createTestServices();
 });
 
-function importFile(file: TestFile) {
+function importFile(file: ScriptedFile) {
   return importCard(services, createPickedFile(services.fileSystem, file));
 }
 

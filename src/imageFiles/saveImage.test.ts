@@ -1,6 +1,6 @@
+import { createPickedFile, type ScriptedFile } from '../../dev/node/scriptedDevice';
 import { createJpeg, createJpegSegment, createPng } from '../../test/fixtures/imageFiles';
 import { createTestStorage } from '../../test/support/createTestStorage';
-import { createPickedFile, type TestFile } from '../../test/support/testDevice';
 import { TEMPORARY_DIRECTORY } from '../core';
 import type { FileSystem } from '../platform';
 import { getImageMimeType } from './imageFormat';
@@ -12,7 +12,7 @@ beforeEach(() => {
   fileSystem = createTestStorage().fileSystem;
 });
 
-function importFile(file: TestFile) {
+function importFile(file: ScriptedFile) {
   return importPhoto(fileSystem, createPickedFile(fileSystem, file), 'photos');
 }
 
