@@ -1,8 +1,15 @@
 import type { ErrorInfo } from './appError';
 import type { JsonObject } from './json';
 import type { ModelParameters } from './provider';
+import type { ToolRun } from './tool';
 
-export type ChatErrorCode = never;
+export type ChatErrorCode =
+  | 'model_missing'
+  | 'message_too_long'
+  | 'too_many_images'
+  | 'reply_in_progress'
+  | 'reply_interrupted'
+  | 'reply_empty';
 
 /** An absent parameter uses the model's default. `systemPrompt` is added to the model's. */
 export type ChatOverrides = Partial<ModelParameters> & { systemPrompt?: string };
@@ -20,8 +27,12 @@ export interface Chat {
   toolsOn: boolean;
   /** The last message of the branch that the chat shows. `null` until the first message. */
   activeLeafId: string | null;
+  /** The oldest message of the latest request, or `null` when that request had the whole branch. */
+  oldestSentMessageId: string | null;
   draftText: string;
   isPinned: boolean;
+  /** `null` until the user sends a message. */
+  lastMessageAt: number | null;
   createdAt: number;
   updatedAt: number;
 }
@@ -60,6 +71,12 @@ export interface DocumentCitation {
 
 export type Citation = WebCitation | DocumentCitation;
 
+/** A query that the provider searched for, and the address of its results page. */
+export interface SearchSuggestion {
+  query: string;
+  url: string;
+}
+
 export interface Message {
   id: string;
   chatId: string;
@@ -69,9 +86,17 @@ export interface Message {
   reasoning: string;
   /** File paths relative to the data directory. */
   images: string[];
-  toolCalls: ToolCall[] | null;
+  toolCalls: ToolCall[];
+  /** For a tool message: the call that it answers. `content` is the result that the model gets. */
   toolCallId: string | null;
-  citations: Citation[] | null;
+  toolRun: ToolRun | null;
+  /** The marker `[n]` in `content` refers to `citations[n - 1]`. Documents precede web pages. */
+  citations: Citation[];
+  /** `null` when no knowledge base was searched for this reply. */
+  searchedDocumentCount: number | null;
+  searchSuggestions: SearchSuggestion[];
+  /** Request fields, such as `temperature`, whose user-set values the provider refused. */
+  rejectedParameters: string[];
   /** Opaque values, such as thought signatures, that the provider needs back in later requests. */
   providerMetadata: JsonObject | null;
   state: MessageState;
@@ -81,7 +106,10 @@ export interface Message {
   modelName: string | null;
   tokensIn: number | null;
   tokensOut: number | null;
+  isUsageEstimated: boolean;
+  costUsd: number | null;
   durationMs: number | null;
+  reasoningDurationMs: number | null;
   createdAt: number;
   updatedAt: number;
 }

@@ -9,6 +9,8 @@ export interface TableDefinition<Entity> {
   name: string;
   keyColumn: keyof Entity & string;
   columns: Record<keyof Entity & string, ColumnEncoding>;
+  /** Columns that are computed on every write and never read back. `undefined` means unchanged. */
+  derivedColumns?: Record<string, (changes: Partial<Entity>) => SqlValue | undefined>;
 }
 
 /** Converts between an entity and its row. Queries across tables are written as SQL. */
@@ -39,6 +41,7 @@ export function defineTable<Entity>({
   name,
   keyColumn,
   columns,
+  derivedColumns = {},
 }: TableDefinition<Entity>): Table<Entity> {
   type Column = keyof Entity & string;
   const columnNames = Object.keys(columns) as Column[];
@@ -49,8 +52,16 @@ export function defineTable<Entity>({
     return Object.fromEntries(entries) as Entity;
   }
 
-  function encodeColumns(entity: Partial<Entity>, selectedColumns: Column[]): SqlValue[] {
-    return selectedColumns.map(column => encodeValue(entity[column], columns[column]));
+  function encodeRow(entity: Partial<Entity>): SqlRow {
+    const row: SqlRow = {};
+    for (const column of columnNames) {
+      if (entity[column] !== undefined) row[column] = encodeValue(entity[column], columns[column]);
+    }
+    for (const [column, deriveValue] of Object.entries(derivedColumns)) {
+      const value = deriveValue(entity);
+      if (value !== undefined) row[column] = value;
+    }
+    return row;
   }
 
   async function select(executor: SqlExecutor, clauses = '', parameters?: readonly SqlValue[]) {
@@ -67,13 +78,14 @@ export function defineTable<Entity>({
   }
 
   async function insertAll(executor: SqlExecutor, entities: readonly Entity[]) {
-    const rowPlaceholders = `(${createPlaceholders(columnNames)})`;
+    const writtenColumns = [...columnNames, ...Object.keys(derivedColumns)];
+    const rowPlaceholders = `(${createPlaceholders(writtenColumns)})`;
     for (let start = 0; start < entities.length; start += ROWS_PER_INSERT) {
-      const batch = entities.slice(start, start + ROWS_PER_INSERT);
-      const values = batch.map(() => rowPlaceholders).join(', ');
+      const rows = entities.slice(start, start + ROWS_PER_INSERT).map(encodeRow);
+      const values = rows.map(() => rowPlaceholders).join(', ');
       await executor.execute(
-        `INSERT INTO ${name} (${columnNames.join(', ')}) VALUES ${values}`,
-        batch.flatMap(entity => encodeColumns(entity, columnNames))
+        `INSERT INTO ${name} (${writtenColumns.join(', ')}) VALUES ${values}`,
+        rows.flatMap(row => writtenColumns.map(column => row[column] ?? null))
       );
     }
   }
@@ -91,11 +103,12 @@ export function defineTable<Entity>({
       return entity;
     },
     async update(executor, key, changes) {
-      const changedColumns = columnNames.filter(column => changes[column] !== undefined);
+      const row = encodeRow(changes);
+      const changedColumns = Object.keys(row);
       if (changedColumns.length === 0) return;
       const assignments = changedColumns.map(column => `${column} = ?`).join(', ');
       await executor.execute(`UPDATE ${name} SET ${assignments} WHERE ${keyColumn} = ?`, [
-        ...encodeColumns(changes, changedColumns),
+        ...Object.values(row),
         key,
       ]);
     },
