@@ -1,4 +1,4 @@
-import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
 
 import { dataTypes, toErrorInfo, type ErrorInfo } from '../core';
 import type { Services } from '../services';
@@ -15,12 +15,12 @@ export const api = createApi({
  * actions, so a function that takes or returns a secret is called through `useServices` instead.
  */
 export function createQueryFn<Argument, Result>(
-  run: (services: Services, argument: Argument) => Promise<Result>
+  run: (services: Services, argument: Argument, store: BaseQueryApi) => Promise<Result>
 ) {
-  return async (argument: Argument, { extra }: { extra: unknown }) => {
+  return async (argument: Argument, store: BaseQueryApi) => {
     try {
       // RTK Query rejects `undefined` data, which a function without a result would give.
-      return { data: ((await run(extra as Services, argument)) ?? null) as Result };
+      return { data: ((await run(store.extra as Services, argument, store)) ?? null) as Result };
     } catch (error) {
       return { error: toErrorInfo(error) };
     }

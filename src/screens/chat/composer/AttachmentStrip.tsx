@@ -1,0 +1,60 @@
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, View } from 'react-native';
+
+import { Icon } from '../../../components';
+import { createStyles } from '../../../theme';
+import { PhotoThumbnail } from '../PhotoThumbnail';
+
+interface AttachmentStripProps {
+  imagePaths: string[];
+  onChange: (imagePaths: string[]) => void;
+}
+
+export function AttachmentStrip({ imagePaths, onChange }: AttachmentStripProps) {
+  const { t } = useTranslation('chat');
+  const styles = useStyles();
+  if (imagePaths.length === 0) return null;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.strip}
+    >
+      {imagePaths.map((path, index) => (
+        <Pressable
+          key={path}
+          role="button"
+          aria-label={t('composer.removePhoto', { number: index + 1 })}
+          onPress={() => onChange(imagePaths.toSpliced(index, 1))}
+          style={({ pressed }) => pressed && styles.pressed}
+        >
+          <PhotoThumbnail path={path} index={index} size={56} />
+          <View style={styles.removeMark}>
+            <Icon icon={X} size={12} color="background" />
+          </View>
+        </Pressable>
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(({ colors, opacity, radius, spacing }) => ({
+  strip: {
+    gap: spacing.space12,
+    paddingTop: spacing.rowPadding,
+    paddingHorizontal: spacing.rowPadding,
+  },
+  pressed: { opacity: opacity.pressed },
+  removeMark: {
+    position: 'absolute',
+    top: -6,
+    right: -6,
+    padding: 3,
+    borderRadius: radius.full,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.textPrimary,
+  },
+}));

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+
+import type { MessageGroup } from '../../../chat';
+import { Text } from '../../../components';
+import { useFormatters } from '../../../i18n';
+import { selectCachedMessages } from '../../../state/chatApi';
+import { useAppSelector } from '../../../state/hooks';
+import { joinCaption } from '../../../text';
+import { useMessageList } from '../list/messageListContext';
+
+/** The tokens, cost and time of all the requests of one reply. */
+export function UsageLine({ group }: { group: MessageGroup }) {
+  const { t } = useTranslation('chat');
+  const { formatCost, formatDuration, formatNumber } = useFormatters();
+  const { characterId } = useMessageList();
+  const messageIds = group.map(({ id }) => id);
+  const messages = useAppSelector(state => selectCachedMessages(state, messageIds), shallowEqual);
+  if (messages.every(({ tokensOut }) => tokensOut === null)) return null;
+
+  function sumField(field: 'tokensIn' | 'tokensOut' | 'costUsd' | 'durationMs') {
+    return messages.reduce((sum, message) => sum + (message[field] ?? 0), 0);
+  }
+
+  const estimateMark = messages.some(message => message.isUsageEstimated) ? '~' : '';
+  const parts = [
+    // The header of a character's reply names the character instead of the model.
+    characterId !== null && messages[0]?.modelName,
+    t('reply.usage', {
+      tokensIn: estimateMark + formatNumber(sumField('tokensIn')),
+      tokensOut: estimateMark + formatNumber(sumField('tokensOut')),
+    }),
+    messages.some(({ costUsd }) => costUsd !== null) &&
+      estimateMark + formatCost(sumField('costUsd')),
+    formatDuration(sumField('durationMs')),
+  ];
+  return (
+    <Text variant="caption" color="textTertiary">
+      {joinCaption(parts)}
+    </Text>
+  );
+}

@@ -1,0 +1,34 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+
+import { replaceMacros } from '../../../characters';
+import { isUnfinished, markInterrupted } from '../../../chat';
+import type { Message } from '../../../core';
+import { useGetCharacterSummaryQuery } from '../../../state/charactersApi';
+import { useGetMessageQuery } from '../../../state/chatApi';
+import { useAppSelector } from '../../../state/hooks';
+import { selectChatActivity } from '../../../state/turnsSlice';
+import { useUserName } from '../../characters/useUserName';
+import { useMessageList } from '../list/messageListContext';
+
+/** Returns `null` while the message loads. */
+export function useMessage(messageId: string): Message | null {
+  const message = useGetMessageQuery(messageId).currentData ?? null;
+  // A row stays unfinished without a turn when its last write failed, as on a full disk.
+  const isAbandoned = useAppSelector(
+    state =>
+      !!message && isUnfinished(message) && selectChatActivity(state, message.chatId) === 'idle'
+  );
+  return message && isAbandoned ? markInterrupted(message) : message;
+}
+
+export function useCharacter() {
+  const { characterId } = useMessageList();
+  return useGetCharacterSummaryQuery(characterId ?? skipToken).currentData ?? null;
+}
+
+/** Returns `content` as the user reads it: with a character's macros replaced. */
+export function useDisplayText({ id, content }: Pick<Message, 'id' | 'content'>): string {
+  const character = useCharacter();
+  const userName = useUserName();
+  return character ? replaceMacros(content, { character, userName, seed: id }) : content;
+}
