@@ -1,13 +1,12 @@
 import { createInstance, type i18n } from 'i18next';
 
 import type { Language } from '../core';
-import { english } from './en';
-import { simplifiedChinese } from './zh-Hans';
+import { resources } from './resources';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common';
-    resources: typeof english;
+    resources: typeof resources.en;
   }
 }
 
@@ -21,7 +20,7 @@ export function createI18n(language: Language): i18n {
     lng: language,
     fallbackLng: 'en',
     defaultNS: 'common',
-    resources: { en: english, 'zh-Hans': simplifiedChinese },
+    resources,
     initAsync: false,
     // React Native renders strings as plain text, so HTML escaping would be visible.
     interpolation: { escapeValue: false },

@@ -20,3 +20,6 @@ export function useSettings(): AppSettings {
   const { settings } = useServices();
   return useSyncExternalStore(settings.subscribe, settings.getSettings);
 }
+
+/** Holds a function that starts the app again from its stored data. Close the database first. */
+export const RelaunchContext = createContext<() => void>(() => {});

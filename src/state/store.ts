@@ -2,8 +2,11 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
 import type { Services } from '../services';
 import { api } from './api';
+import { draftsSlice } from './draftsSlice';
+import { indexingSlice, updateIndexingProgress } from './indexingSlice';
+import { connectChatTurns, turnsSlice } from './turnsSlice';
 
-const rootReducer = combineSlices(api);
+const rootReducer = combineSlices(api, draftsSlice, indexingSlice, turnsSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppStore = ReturnType<typeof createStore>;
@@ -21,5 +24,7 @@ export function createStore(services: Services) {
       }).concat(api.middleware),
   });
   services.subscribeToDataChanges(changes => store.dispatch(api.util.invalidateTags(changes)));
+  services.indexingQueue.subscribe(event => store.dispatch(updateIndexingProgress(event)));
+  connectChatTurns(services.chatTurns, store.dispatch);
   return store;
 }

@@ -1,0 +1,29 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Settings from 'lucide-react-native/icons/settings';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useTranslation } from 'react-i18next';
+
+import { TabBar } from '../components';
+import { CharactersScreen } from '../screens/characters/CharactersScreen';
+import { ChatsScreen } from '../screens/home/ChatsScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import type { TabRoutes } from './routes';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const tabIcons = { Chats: MessageSquare, Characters: UsersRound, Settings };
+
+export function TabNavigator() {
+  const { t } = useTranslation('navigation');
+  return (
+    <Tab.Navigator
+      tabBar={props => <TabBar {...props} icons={tabIcons} />}
+      screenOptions={({ route }) => ({ headerShown: false, title: t(route.name) })}
+    >
+      <Tab.Screen name="Chats" component={ChatsScreen} />
+      <Tab.Screen name="Characters" component={CharactersScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
