@@ -1,12 +1,11 @@
 import Braces from 'lucide-react-native/icons/braces';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { exportCard, type CardFileFormat } from '../../characters';
-import { ConfirmDialog, ListGroup, ListItem, Spinner, useSnackbar } from '../../components';
+import { DeleteRow, ListGroup, ListItem, Spinner, useSnackbar } from '../../components';
 import type { Character } from '../../core';
 import {
   useDeleteCharacterMutation,
@@ -15,14 +14,14 @@ import {
 import { useServices } from '../../state/hooks';
 import { useUserName } from './useUserName';
 
-type ActionName = 'duplicate' | 'delete' | CardFileFormat;
+type ActionName = 'duplicate' | CardFileFormat;
 
 interface CharacterActionsProps {
   character: Pick<Character, 'id' | 'name'>;
   /** Runs before a duplicate or an export, which is skipped when this resolves with `null`. */
   saveChanges?: () => Promise<Character | null>;
-  onDeleted?: () => void;
-  /** An action has succeeded or failed. */
+  onDeleted: () => void;
+  /** A duplicate or an export has succeeded or failed. */
   onFinished?: () => void;
 }
 
@@ -33,14 +32,13 @@ export function CharacterActions({
   onDeleted,
   onFinished,
 }: CharacterActionsProps) {
-  const { t } = useTranslation(['characters', 'common']);
+  const { t } = useTranslation('characters');
   const services = useServices();
   const userName = useUserName();
   const { showSnackbar, showError } = useSnackbar();
   const [duplicateCharacter] = useDuplicateCharacterMutation();
   const [deleteCharacter] = useDeleteCharacterMutation();
   const [runningAction, setRunningAction] = useState<ActionName | null>(null);
-  const [isDeleteVisible, setIsDeleteVisible] = useState(false);
   const characterId = character.id;
 
   async function addCopy(originalName: string) {
@@ -55,10 +53,6 @@ export function CharacterActions({
   }
 
   async function performAction(action: ActionName) {
-    if (action === 'delete') {
-      await deleteCharacter({ characterId, userName }).unwrap();
-      return onDeleted?.();
-    }
     const savedCharacter = saveChanges ? await saveChanges() : character;
     if (!savedCharacter) return;
     await (action === 'duplicate' ? addCopy(savedCharacter.name) : shareCard(action));
@@ -68,8 +62,12 @@ export function CharacterActions({
     setRunningAction(action);
     await performAction(action).catch(showError);
     setRunningAction(null);
-    setIsDeleteVisible(false);
     onFinished?.();
+  }
+
+  async function handleDelete() {
+    await deleteCharacter({ characterId, userName }).unwrap();
+    onDeleted();
   }
 
   function getRowProps(action: ActionName) {
@@ -87,24 +85,11 @@ export function CharacterActions({
         <ListItem icon={Share} title={t('actions.export.png')} {...getRowProps('png')} />
         <ListItem icon={Braces} title={t('actions.export.json')} {...getRowProps('json')} />
       </ListGroup>
-      <ListGroup>
-        <ListItem
-          icon={Trash2}
-          title={t('actions.delete')}
-          tone="error"
-          disabled={runningAction !== null}
-          onPress={() => setIsDeleteVisible(true)}
-        />
-      </ListGroup>
-      <ConfirmDialog
-        visible={isDeleteVisible}
-        onClose={() => setIsDeleteVisible(false)}
+      <DeleteRow
+        label={t('actions.delete')}
         title={t('actions.deleteTitle', { name: character.name })}
         message={t('actions.deleteMessage')}
-        confirmLabel={t('common:delete')}
-        destructive
-        loading={runningAction === 'delete'}
-        onConfirm={() => handleAction('delete')}
+        onDelete={handleDelete}
       />
     </>
   );

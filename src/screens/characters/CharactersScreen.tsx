@@ -43,6 +43,7 @@ export function CharactersScreen() {
   );
   const { importCards, progress, reportProps } = useCardImport(openEditor);
 
+  const closeActions = () => setSelectedCharacter(null);
   const hasCharacters = !!charactersQuery.data?.length;
   const importButtonProps = {
     label: t('importCard'),
@@ -87,14 +88,15 @@ export function CharactersScreen() {
       </QueryView>
       <BottomSheet
         visible={selectedCharacter !== null}
-        onClose={() => setSelectedCharacter(null)}
+        onClose={closeActions}
         title={selectedCharacter?.name ?? ''}
         leading={selectedCharacter && <CharacterAvatar character={selectedCharacter} />}
       >
         {selectedCharacter && (
           <CharacterActions
             character={selectedCharacter}
-            onFinished={() => setSelectedCharacter(null)}
+            onFinished={closeActions}
+            onDeleted={closeActions}
           />
         )}
       </BottomSheet>
