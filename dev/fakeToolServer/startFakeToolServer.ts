@@ -13,6 +13,8 @@ const AUTH_VALUE = 'Bearer test-tool-token-c41d';
 export interface FakeToolServerOptions {
   port?: number;
   transport?: keyof typeof handlerFactories;
+  /** The only revision that the `streamable` transport negotiates. */
+  protocolVersion?: string;
   /** Defaults to the tools of a calendar. */
   tools?: FakeTool[];
 }
@@ -31,6 +33,7 @@ export interface FakeToolServer {
 export async function startFakeToolServer({
   port = 0,
   transport = 'streamable',
+  protocolVersion,
   tools = createCalendarTools(),
 }: FakeToolServerOptions = {}): Promise<FakeToolServer> {
   const calls: FakeToolServer['calls'] = [];
@@ -41,7 +44,10 @@ export async function startFakeToolServer({
       return tool.runTool(input, context);
     },
   }));
-  const { path, handleRequest, expireSessions } = handlerFactories[transport](recordedTools);
+  const { path, handleRequest, expireSessions } = handlerFactories[transport](
+    recordedTools,
+    protocolVersion
+  );
   const validators = [localhostHostValidation(), localhostOriginValidation()];
 
   const server = createServer((request, response) => {

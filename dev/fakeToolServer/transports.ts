@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 
-import { toNodeHandler } from '@modelcontextprotocol/node';
-import { McpServer as HandshakeServer } from '@modelcontextprotocol/sdk/server/mcp.js';
+import { NodeStreamableHTTPServerTransport, toNodeHandler } from '@modelcontextprotocol/node';
+import { McpServer as LegacyMcpServer } from '@modelcontextprotocol/sdk/server/mcp.js';
 import { SSEServerTransport } from '@modelcontextprotocol/sdk/server/sse.js';
-import { StreamableHTTPServerTransport } from '@modelcontextprotocol/sdk/server/streamableHttp.js';
-import { createMcpHandler, McpServer as StatelessServer } from '@modelcontextprotocol/server';
+import { createMcpHandler, McpServer } from '@modelcontextprotocol/server';
 
 import type { FakeTool, FakeToolContext } from './fakeTool';
 
@@ -31,20 +30,23 @@ export const handlerFactories = {
 
 /** Streamable HTTP in the 2026-07-28 revision only. */
 function createStatelessHandler(tools: FakeTool[]): TransportHandler {
-  const handler = createMcpHandler(() => createStatelessServer(tools), { legacy: 'reject' });
+  const handler = createMcpHandler(() => createMcpServer(tools), { legacy: 'reject' });
   return { path: '/mcp', handleRequest: toNodeHandler(handler), expireSessions: () => {} };
 }
 
 /** Streamable HTTP with the handshake and the session id of the 2025 revisions. */
-function createStreamableHandler(tools: FakeTool[]): TransportHandler {
-  const sessions = new Map<string, StreamableHTTPServerTransport>();
+function createStreamableHandler(
+  tools: FakeTool[],
+  protocolVersion = '2025-11-25'
+): TransportHandler {
+  const sessions = new Map<string, NodeStreamableHTTPServerTransport>();
 
   async function startSession() {
-    const transport: StreamableHTTPServerTransport = new StreamableHTTPServerTransport({
+    const transport: NodeStreamableHTTPServerTransport = new NodeStreamableHTTPServerTransport({
       sessionIdGenerator: randomUUID,
       onsessioninitialized: sessionId => void sessions.set(sessionId, transport),
     });
-    await createHandshakeServer(tools).connect(transport);
+    await createMcpServer(tools, [protocolVersion]).connect(transport);
     return transport;
   }
 
@@ -69,7 +71,7 @@ function createSseHandler(tools: FakeTool[]): TransportHandler {
       if (request.method === 'GET') {
         const transport = new SSEServerTransport('/message', response);
         sessionsByPath.set(`/message?sessionId=${transport.sessionId}`, transport);
-        return createHandshakeServer(tools).connect(transport);
+        return createLegacyMcpServer(tools).connect(transport);
       }
       const transport = sessionsByPath.get(request.url ?? '');
       return transport
@@ -79,8 +81,8 @@ function createSseHandler(tools: FakeTool[]): TransportHandler {
   };
 }
 
-function createStatelessServer(tools: FakeTool[]): StatelessServer {
-  const server = new StatelessServer(SERVER_INFO);
+function createMcpServer(tools: FakeTool[], supportedProtocolVersions?: string[]): McpServer {
+  const server = new McpServer(SERVER_INFO, { supportedProtocolVersions });
   for (const tool of tools) {
     server.registerTool(tool.name, tool, (input, { mcpReq }) =>
       tool.runTool(input, createContext(mcpReq.signal, mcpReq._meta?.progressToken, mcpReq.notify))
@@ -89,8 +91,9 @@ function createStatelessServer(tools: FakeTool[]): StatelessServer {
   return server;
 }
 
-function createHandshakeServer(tools: FakeTool[]): HandshakeServer {
-  const server = new HandshakeServer(SERVER_INFO);
+/** Only version 1 of the SDK has the HTTP+SSE transport. */
+function createLegacyMcpServer(tools: FakeTool[]): LegacyMcpServer {
+  const server = new LegacyMcpServer(SERVER_INFO);
   for (const tool of tools) {
     server.registerTool(tool.name, tool, (input, { signal, _meta, sendNotification }) =>
       tool.runTool(input, createContext(signal, _meta?.progressToken, sendNotification))

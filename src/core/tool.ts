@@ -10,6 +10,7 @@ export type ToolErrorCode =
   | 'tool_server_invalid_response'
   | 'tool_server_http_error'
   | 'tool_server_timeout'
+  | 'tool_session_expired'
   | 'tool_request_rejected'
   | 'tool_input_unsupported'
   | 'tool_unavailable'

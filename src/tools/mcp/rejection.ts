@@ -29,7 +29,7 @@ export class RejectionError extends AppError {
 /** The server did not process the request, so it is safe to repeat it in a new session. */
 export class SessionExpiredError extends AppError {
   constructor() {
-    super('connection_lost', 'the session has expired');
+    super('tool_session_expired', 'the server does not accept the session');
   }
 }
 

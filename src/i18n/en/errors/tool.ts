@@ -32,6 +32,11 @@ export const toolErrors: ErrorTexts<ToolErrorCode> = {
     title: 'Timed out',
     description: 'The server didn’t answer within {{seconds}} seconds.',
   },
+  tool_session_expired: {
+    title: 'Session ended',
+    description:
+      'The server keeps ending the session. Nothing was run. Restart the server, then reconnect.',
+  },
   tool_request_rejected: { title: 'Request rejected', description: 'The server said: {{message}}' },
   tool_input_unsupported: {
     title: 'Tool needs more input',

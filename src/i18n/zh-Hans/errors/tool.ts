@@ -28,6 +28,10 @@ export const toolErrors: ErrorTexts<ToolErrorCode> = {
     description: '服务器返回了状态码 {{status}}。请稍后重试。',
   },
   tool_server_timeout: { title: '已超时', description: '服务器在 {{seconds}} 秒内没有响应。' },
+  tool_session_expired: {
+    title: '会话已结束',
+    description: '服务器不断结束会话，工具没有运行。请重启服务器后重新连接。',
+  },
   tool_request_rejected: { title: '请求被拒绝', description: '服务器提示：{{message}}' },
   tool_input_unsupported: {
     title: '工具需要更多输入',
