@@ -3,7 +3,7 @@ const REPLACEMENT = '[redacted]';
 const MIN_SECRET_LENGTH = 4;
 const WORD = /[\w*-]+/g;
 /** Providers quote a rejected key in part, as in `sk-abcd****wxyz`. */
-const MASKED_KEY = /\*{4}\w|\w\*{4}/;
+const MASKED_KEY = /\*{4}[\w-]|[\w-]\*{4}/;
 
 /** Returns a function that replaces each of `secrets` in a text. */
 export function createRedactor(secrets: readonly string[]): (text: string) => string {

@@ -1,24 +1,23 @@
-import { createId, type ToolServer } from '../core';
+import { createId, type NotifyDataChanged, type ToolServer } from '../core';
 import type { Database } from '../database';
 import { replaceSecrets, type StoreSecret } from '../http';
 import type { Keystore } from '../platform';
 import { getPublicUrl } from './serverSecrets';
+import { clearAutoApprove } from './storedTools';
 import { toolServersTable } from './tables';
 import type { ToolConnections } from './toolConnections';
 import { emptyToolServerForm, type ToolServerForm } from './toolServerForm';
 
-interface ServerStorage {
+interface EditDependencies {
   database: Database;
   keystore: Keystore;
-}
-
-interface EditDependencies extends ServerStorage {
+  notifyDataChanged: NotifyDataChanged;
   toolConnections: ToolConnections;
 }
 
 /** A secret that the keystore lacks gives an empty auth value, or the public part of the URL. */
 export async function loadToolServerForm(
-  { database, keystore }: ServerStorage,
+  { database, keystore }: EditDependencies,
   serverId: string
 ): Promise<ToolServerForm> {
   const server = await toolServersTable.get(database, serverId);
@@ -33,13 +32,14 @@ export async function loadToolServerForm(
 }
 
 export async function createToolServer(
-  { database, keystore }: ServerStorage,
+  { database, keystore, notifyDataChanged }: EditDependencies,
   form: ToolServerForm
 ): Promise<string> {
   const id = createId();
   await replaceSecrets(keystore, [], async storeSecret =>
     toolServersTable.insert(database, await buildUntestedServer(id, form, storeSecret))
   );
+  notifyDataChanged(['ToolServer']);
   return id;
 }
 
@@ -49,30 +49,31 @@ export async function updateToolServer(
   serverId: string,
   form: ToolServerForm
 ): Promise<void> {
-  const { database, keystore, toolConnections } = dependencies;
+  const { database, keystore, notifyDataChanged, toolConnections } = dependencies;
   const server = await toolServersTable.get(database, serverId);
   const savedForm = await loadToolServerForm(dependencies, serverId);
-  const isKeyMissing = server.lastError?.code === 'key_missing';
-  if (hasSameEndpoint(savedForm, form) && !isKeyMissing) {
-    const { name, enabled } = form;
-    if (!enabled) await toolConnections.disconnectServer(serverId);
-    return toolServersTable.update(database, serverId, { name, enabled, updatedAt: Date.now() });
-  }
+  const keepsEndpoint =
+    hasSameEndpoint(savedForm, form) && server.lastError?.code !== 'key_missing';
+  if (!keepsEndpoint || !form.enabled) await toolConnections.disconnectServer(serverId);
 
-  await toolConnections.disconnectServer(serverId);
-  await replaceSecrets(keystore, [server.urlRef, server.authRef], async storeSecret => {
-    const changes = await buildUntestedServer(serverId, form, storeSecret);
-    await database.runTransaction(async transaction => {
-      await toolServersTable.update(transaction, serverId, changes);
-      if (form.url === savedForm.url) return;
-      await transaction.execute('UPDATE tools SET autoApprove = 0 WHERE serverId = ?', [serverId]);
+  if (keepsEndpoint) {
+    const { name, enabled } = form;
+    await toolServersTable.update(database, serverId, { name, enabled, updatedAt: Date.now() });
+  } else {
+    await replaceSecrets(keystore, [server.urlRef, server.authRef], async storeSecret => {
+      const changes = await buildUntestedServer(serverId, form, storeSecret);
+      await database.runTransaction(async transaction => {
+        await toolServersTable.update(transaction, serverId, changes);
+        if (form.url !== savedForm.url) await clearAutoApprove(transaction, serverId);
+      });
     });
-  });
+  }
+  notifyDataChanged(['ToolServer']);
 }
 
 /** Deletes the server with its tools and secrets, without a request. */
 export async function deleteToolServer(
-  { database, keystore, toolConnections }: EditDependencies,
+  { database, keystore, notifyDataChanged, toolConnections }: EditDependencies,
   serverId: string
 ): Promise<void> {
   const { urlRef, authRef } = await toolServersTable.get(database, serverId);
@@ -80,6 +81,7 @@ export async function deleteToolServer(
   await replaceSecrets(keystore, [urlRef, authRef], () =>
     toolServersTable.delete(database, serverId)
   );
+  notifyDataChanged(['ToolServer']);
 }
 
 function hasSameEndpoint(first: ToolServerForm, second: ToolServerForm): boolean {

@@ -15,5 +15,5 @@ export {
   type ToolSummary,
 } from './storedTools';
 export { createToolConnections, type ToolConnections } from './toolConnections';
-export { emptyToolServerForm, type ToolServerForm } from './toolServerForm';
+export * from './toolServerForm';
 export { listToolServers, type ToolServerSummary } from './toolServers';

@@ -35,6 +35,10 @@ export function setToolAutoApprove(
   return toolsTable.update(executor, toolId, { autoApprove, updatedAt: Date.now() });
 }
 
+export async function clearAutoApprove(executor: SqlExecutor, serverId: string): Promise<void> {
+  await executor.execute('UPDATE tools SET autoApprove = 0 WHERE serverId = ?', [serverId]);
+}
+
 export async function setToolsEnabled(
   executor: SqlExecutor,
   toolIds: readonly string[],

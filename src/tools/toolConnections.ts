@@ -48,8 +48,8 @@ export interface ToolCallOutcome {
 }
 
 export interface ToolConnections {
-  /** Opens a new session and stores the server's tools. A failure becomes the server's status. */
-  connectServer: (serverId: string) => Promise<void>;
+  /** Opens a new session, and stores the server's tools and status. Resolves with any failure. */
+  connectServer: (serverId: string) => Promise<ErrorInfo | null>;
   /** Executes an approved run. Every failure resolves, as the status of the returned run. */
   callTool: (run: ToolRun, options: { signal: AbortSignal }) => Promise<ToolCallOutcome>;
   /** Cancels the server's requests and closes its streams. */
@@ -61,14 +61,16 @@ export interface ToolConnections {
   subscribe: (listener: () => void) => Unsubscribe;
 }
 
+interface ConnectionAttempt {
+  controller: AbortController;
+  completion: Promise<ErrorInfo | null>;
+}
+
 export function createToolConnections(dependencies: ToolConnectionsDependencies): ToolConnections {
   const { database, fileSystem, notifyDataChanged } = dependencies;
   const clientPool = createClientPool(dependencies);
   const changes = createEmitter<void>();
-  const attemptsByServerId = new Map<
-    string,
-    { controller: AbortController; completion: Promise<void> }
-  >();
+  const attemptsByServerId = new Map<string, ConnectionAttempt>();
   const progressByRunId = new Map<string, ToolProgress>();
 
   /** Stores the outcome of `operation` as the server's status, together with its session. */
@@ -111,15 +113,17 @@ export function createToolConnections(dependencies: ToolConnectionsDependencies)
     });
   }
 
-  function connectServer(serverId: string): Promise<void> {
+  function connectServer(serverId: string): Promise<ErrorInfo | null> {
     const runningAttempt = attemptsByServerId.get(serverId);
     if (runningAttempt) return runningAttempt.completion;
 
     const controller = new AbortController();
-    const completion = Promise.allSettled([refreshTools(serverId, controller.signal)]).then(() => {
-      attemptsByServerId.delete(serverId);
-      changes.emit();
-    });
+    const completion = refreshTools(serverId, controller.signal)
+      .then(() => null, toErrorInfo)
+      .finally(() => {
+        attemptsByServerId.delete(serverId);
+        changes.emit();
+      });
     attemptsByServerId.set(serverId, { controller, completion });
     changes.emit();
     return completion;

@@ -1,16 +1,39 @@
-export interface ToolServerForm {
-  name: string;
-  url: string;
-  authHeaderName: string;
+import { z } from 'zod';
+
+import { getOrigin, parseHeaderName, parseHeaderValue, parseUrlInput } from '../http';
+import { createTextFieldSchema, displayNameSchema } from '../providers';
+
+const DEFAULT_AUTH_HEADER_NAME = 'Authorization';
+
+export const toolServerFormSchema = z.object({
+  name: displayNameSchema,
+  url: createTextFieldSchema(parseUrlInput),
+  authHeaderName: createTextFieldSchema(text =>
+    parseHeaderName(text.trim() || DEFAULT_AUTH_HEADER_NAME)
+  ),
   /** Empty for a server without an auth header. */
-  authValue: string;
-  enabled: boolean;
-}
+  authValue: createTextFieldSchema(text => text.trim() && parseHeaderValue(text)),
+  enabled: z.boolean(),
+});
+
+/** Contains secrets: never dispatch or log it. */
+export type ToolServerForm = z.infer<typeof toolServerFormSchema>;
 
 export const emptyToolServerForm: ToolServerForm = {
   name: '',
   url: '',
-  authHeaderName: 'Authorization',
+  authHeaderName: DEFAULT_AUTH_HEADER_NAME,
   authValue: '',
   enabled: true,
 };
+
+/** Whether saving the validated `form` would send the saved auth header to another origin. */
+export function isAuthMovingToNewOrigin(savedForm: ToolServerForm, form: ToolServerForm): boolean {
+  const keepsAuthValue = form.authValue !== '' && form.authValue === savedForm.authValue;
+  return keepsAuthValue && getOrigin(form.url) !== getOrigin(savedForm.url);
+}
+
+/** The value is sent as typed, because some servers do expect a bare token. */
+export function lacksAuthScheme(authHeaderName: string, authValue: string): boolean {
+  return authHeaderName === DEFAULT_AUTH_HEADER_NAME && /^\S{8,}$/.test(authValue.trim());
+}

@@ -1,6 +1,6 @@
 import { startFakeToolServer, type FakeToolServerOptions } from '../../dev/fakeToolServer';
+import { addToolServer } from '../../dev/sampleData/tools';
 import type { Services } from '../../src/services';
-import { createToolServer, emptyToolServerForm } from '../../src/tools';
 import { registerCleanup } from './cleanup';
 
 /** Starts a fake tool server that is closed after the test. */
@@ -13,12 +13,8 @@ export async function startTestToolServer(options?: FakeToolServerOptions) {
 /** Starts a fake tool server, saves it and connects to it. */
 export async function seedToolServer(
   services: Services,
-  { name = 'Calendar', ...options }: FakeToolServerOptions & { name?: string } = {}
+  { name, ...options }: FakeToolServerOptions & { name?: string } = {}
 ) {
   const server = await startTestToolServer(options);
-  const form = { ...emptyToolServerForm, name, url: server.url, authValue: server.authValue };
-  const serverId = await createToolServer(services, form);
-  registerCleanup(services.toolConnections.stopAll);
-  await services.toolConnections.connectServer(serverId);
-  return { server, serverId, form };
+  return { server, ...(await addToolServer(services, server, name)) };
 }

@@ -18,6 +18,7 @@ export const tools = {
     newTitle: 'New tool server',
     subtitle: 'Tool server',
     name: 'Name',
+    namePlaceholder: 'My tools',
     url: 'URL',
     urlPlaceholder: 'https://example.com/mcp',
     authValue: 'Auth header (optional)',

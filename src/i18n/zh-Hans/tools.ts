@@ -19,6 +19,7 @@ export const tools: typeof english = {
     newTitle: '新建工具服务器',
     subtitle: '工具服务器',
     name: '名称',
+    namePlaceholder: '我的工具',
     url: '地址',
     urlPlaceholder: 'https://example.com/mcp',
     authValue: '认证请求头（可选）',

@@ -22,7 +22,7 @@ export function ConnectionPanel({ server, onConnect }: ConnectionPanelProps) {
     return (
       <Banner
         tone="accent"
-        icon={Plug}
+        loading
         title={t('status.connecting')}
         description={t('editor.contacting', { host: server.host })}
         trailingAction={{

@@ -1,18 +1,17 @@
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View, type ScrollViewProps } from 'react-native';
+import { View } from 'react-native';
 
 import {
   Button,
   EmptyState,
   Footnote,
-  FormScrollView,
+  FormFlatList,
   getRowPosition,
   ListGroup,
   QueryStatus,
   SectionHeader,
-  useListContentStyle,
   useSnackbar,
 } from '../../components';
 import {
@@ -40,7 +39,6 @@ interface ToolListProps {
 export function ToolList({ server, header, footer }: ToolListProps) {
   const { t } = useTranslation('tools');
   const styles = useStyles();
-  const contentStyle = useListContentStyle();
   const [query, setQuery] = useState('');
   const [isExpanded, setIsExpanded] = useState(false);
   const serverId = server?.id ?? '';
@@ -56,7 +54,7 @@ export function ToolList({ server, header, footer }: ToolListProps) {
   const rows = isExpanded ? matches : matches.slice(0, MAX_COLLAPSED_TOOL_COUNT);
 
   return (
-    <FlatList
+    <FormFlatList
       data={rows}
       renderItem={({ item, index }) => (
         <ToolRow
@@ -114,10 +112,7 @@ export function ToolList({ server, header, footer }: ToolListProps) {
           {footer}
         </View>
       }
-      renderScrollComponent={renderFormScrollView}
-      contentContainerStyle={contentStyle}
-      // Android would detach a focused input of the header when it scrolls out of view.
-      removeClippedSubviews={false}
+
       windowSize={7}
     />
   );
@@ -166,10 +161,6 @@ function filterTools(tools: ToolSummary[], query: string): ToolSummary[] {
   return tools.filter(tool =>
     `${tool.name} ${tool.description}`.toLowerCase().includes(searchText)
   );
-}
-
-function renderFormScrollView(props: ScrollViewProps) {
-  return <FormScrollView {...props} />;
 }
 
 const useStyles = createStyles(({ spacing }) => ({
