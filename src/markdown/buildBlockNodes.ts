@@ -15,7 +15,7 @@ function getOrdinal(token: Token, previousSibling: MarkdownNode | undefined) {
 
 function createColumn({ token }: TokenTree): TableColumn {
   const [, alignment = 'left'] = String(token.attrGet('style') ?? '').split('text-align:');
-  return { alignment: alignment as TableColumn['alignment'], widthEm: 0 };
+  return { alignment: alignment as TableColumn['alignment'], minWidthEm: 0, preferredWidthEm: 0 };
 }
 
 function buildChildren({ children }: TokenTree): MarkdownNode[] {

@@ -6,6 +6,7 @@ import { citationsPlugin } from './plugins/citations';
 import { inlineMathPlugin } from './plugins/inlineMath';
 import { lineBreakTagsPlugin } from './plugins/lineBreakTags';
 import { literalDelimitersPlugin } from './plugins/literalDelimiters';
+import { tablePipesPlugin } from './plugins/tablePipes';
 import { taskListsPlugin } from './plugins/taskLists';
 import { unfinishedSyntaxPlugin } from './plugins/unfinishedSyntax';
 
@@ -16,6 +17,7 @@ export const markdownIt = new MarkdownIt({ html: false, typographer: false, link
   .use(citationsPlugin)
   .use(lineBreakTagsPlugin)
   .use(literalDelimitersPlugin)
+  .use(tablePipesPlugin)
   .use(taskListsPlugin)
   .use(unfinishedSyntaxPlugin);
 

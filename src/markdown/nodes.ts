@@ -6,8 +6,10 @@ export interface Emphasis {
 
 export interface TableColumn {
   alignment: 'left' | 'center' | 'right';
-  /** The estimated width that the column's text needs, in multiples of the font size. */
-  widthEm: number;
+  /** The estimated width at which its text is still readable, in multiples of the font size. */
+  minWidthEm: number;
+  /** The estimated width at which only long text wraps. */
+  preferredWidthEm: number;
 }
 
 /** For each node type, the fields that it has besides `type`, `key` and `children`. */

@@ -6,6 +6,9 @@ describe('ordinary text', () => {
     'It costs $5, or $10 with delivery.',
     'Between $5-$10 or US$20 and CA$30',
     'From 5$ to 10$, or 5$/10$',
+    'From 5 $ to 10 $ a month',
+    '售价5$，运费3$。',
+    '在10$到20$之间',
     'Pay $5 now and 10$ later',
     '原价$5，现价3$。',
     'Prices are $$ or $$$',
@@ -39,6 +42,7 @@ describe('emphasis', () => {
     ['请看**“第三章”**的例题', '请看<b>“第三章”</b>的例题'],
     ['**注意：**这是重点', '<b>注意：</b>这是重点'],
     ['**S**ingle', '<b>S</b>ingle'],
+    ['*smiles*(softly) **Step**1', '<i>smiles</i>(softly) <b>Step</b>1'],
     ['**yes**/**no**', '<b>yes</b>/<b>no</b>'],
     ['***both*** and ~~old~~', '<b><i>both</i></b> and <s>old</s>'],
     ['__bold__', '<b>bold</b>'],
@@ -70,6 +74,10 @@ describe('math', () => {
     }
   );
 
+  test.each(['ad - bc', '2 + xy', 'f(x) dx', '42'])('parses $%s$ without TeX commands', tex => {
+    expect(serializeMarkdown(`$${tex}$`)).toBe(`<p><math_inline>${tex}</math_inline></p>`);
+  });
+
   test('parses a formula that is followed by a suffix', () => {
     expect(serializeMarkdown('the $n$th')).toBe('<p>the <math_inline>n</math_inline>th</p>');
   });
@@ -86,6 +94,12 @@ describe('math', () => {
       );
     }
   );
+
+  test('parses a formula that opens at the end of a line of text', () => {
+    expect(serializeMarkdown('So: $$\nx = 1\n$$')).toBe(
+      '<p>So: <math_inline>x = 1</math_inline></p>'
+    );
+  });
 
   test('parses a block in a list item', () => {
     expect(serializeMarkdown('1. Solve\n   $$\n   x\n   =\n   1\n   $$')).toBe(
@@ -167,6 +181,16 @@ describe('tables', () => {
     expect(serializeMarkdown('| a |\n|---|\n| b<br>c |')).toBe('<table>a\nb\nc</table>');
   });
 
+  test.each([
+    ['| `a | b` | c |', '<code_inline>a | b</code_inline>|c'],
+    ['| $|x|$ | c |', '<math_inline>|x|</math_inline>|c'],
+    ['|$5|$6|', '$5|$6'],
+  ])('keeps both cells of %j', (row, expected) => {
+    expect(serializeMarkdown(`| 1 | 2 |\n|---|---|\n${row}`)).toBe(
+      `<table>1|2\n${expected}</table>`
+    );
+  });
+
   test('reads the alignment of each column', () => {
     expect(parseMarkdown('| a | b | c |\n|---|:-:|--:|').blocks).toMatchObject([
       { columns: [{ alignment: 'left' }, { alignment: 'center' }, { alignment: 'right' }] },
@@ -175,13 +199,19 @@ describe('tables', () => {
 
   test('sizes a column for its widest cell', () => {
     expect(parseMarkdown('| a |\n|---|\n| 提前解约 |\n| b |').blocks).toMatchObject([
-      { columns: [{ widthEm: 4 }] },
+      { columns: [{ preferredWidthEm: 4 }] },
     ]);
   });
 
   test('limits the width of a column of long text', () => {
     expect(parseMarkdown(`| ${'word '.repeat(100)} |\n|---|`).blocks).toMatchObject([
-      { columns: [{ widthEm: 17 }] },
+      { columns: [{ preferredWidthEm: 17 }] },
+    ]);
+  });
+
+  test('does not narrow a column below its longest word', () => {
+    expect(parseMarkdown('| 0000000000 a |\n|---|').blocks).toMatchObject([
+      { columns: [{ minWidthEm: 7 }] },
     ]);
   });
 });

@@ -1,13 +1,15 @@
 import { useCallback, useMemo, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import type { MarkdownNode } from '../../markdown';
+import type { MarkdownNode, TableColumn } from '../../markdown';
 import { createStyles, useTheme } from '../../theme';
 import { useFontScale } from './hooks';
 import { NodeList } from './NodeList';
 import { TextBlock } from './TextBlock';
 
 const CELL_PADDING = 12;
+/** Spare width goes mostly to the columns that wrap, but every column gets a share. */
+const WRAPPING_FLEX_GROW_PER_EM = 4;
 
 interface MarkdownTableProps {
   node: MarkdownNode<'table'>;
@@ -15,15 +17,26 @@ interface MarkdownTableProps {
   renderNode: (node: MarkdownNode) => ReactNode;
 }
 
+/** Columns start at their minimum width if that fits the screen, else at their preferred width. */
+function useColumnStyles(columns: readonly TableColumn[]) {
+  const { spacing, typography } = useTheme();
+  const em = typography.bodySmall.fontSize * useFontScale();
+  const availableWidth = useWindowDimensions().width - 2 * spacing.screenMargin;
+
+  return useMemo(() => {
+    const getCellWidth = (widthEm: number) => widthEm * em + 2 * CELL_PADDING;
+    const minWidth = columns.reduce((sum, column) => sum + getCellWidth(column.minWidthEm), 0);
+    return columns.map(({ minWidthEm, preferredWidthEm }) => ({
+      width: getCellWidth(minWidth <= availableWidth ? minWidthEm : preferredWidthEm),
+      flexGrow: 1 + (preferredWidthEm - minWidthEm) * WRAPPING_FLEX_GROW_PER_EM,
+    }));
+  }, [columns, em, availableWidth]);
+}
+
 /** Fills the available width, and scrolls horizontally if its columns need more. */
 export function MarkdownTable({ node: { columns, rows }, renderNode }: MarkdownTableProps) {
   const styles = useStyles();
-  const em = useTheme().typography.bodySmall.fontSize * useFontScale();
-  const columnStyles = useMemo(
-    () =>
-      columns.map(({ widthEm }) => ({ width: widthEm * em + 2 * CELL_PADDING, flexGrow: widthEm })),
-    [columns, em]
-  );
+  const columnStyles = useColumnStyles(columns);
   const width = columnStyles.reduce((sum, columnStyle) => sum + columnStyle.width, 0);
 
   const renderRow = useCallback(
@@ -56,7 +69,12 @@ export function MarkdownTable({ node: { columns, rows }, renderNode }: MarkdownT
 
   return (
     <View style={styles.frame}>
-      <ScrollView horizontal alwaysBounceHorizontal={false} contentContainerStyle={styles.fill}>
+      <ScrollView
+        horizontal
+        persistentScrollbar
+        alwaysBounceHorizontal={false}
+        contentContainerStyle={styles.fill}
+      >
         <View role="table" style={[styles.fill, { width }]}>
           <NodeList nodes={rows} renderNode={renderRow} />
         </View>

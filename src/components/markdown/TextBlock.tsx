@@ -1,8 +1,8 @@
 import { lazyTypesetter, type MarkdownNode } from '../../markdown';
 import { useTheme, type TextVariant } from '../../theme';
 import { Text, type TextProps } from '../primitives/Text';
-import { useMarkdownContext } from './context';
-import { FORMULA_SCALE, TextVariantContext } from './formulas';
+import { TextVariantContext, useMarkdownContext } from './context';
+import { FORMULA_SCALE } from './formulas';
 import { useLazyModule } from './hooks';
 
 /** The distance from the baseline to the middle of a line, in multiples of the font size. */
@@ -19,10 +19,14 @@ export function TextBlock({ node, variant, ...textProps }: TextBlockProps) {
   const texSources = node.children.flatMap(child =>
     child.type === 'math_inline' ? child.content : []
   );
-  return texSources.length > 0 ? (
-    <TextWithFormulas {...props} texSources={texSources} />
-  ) : (
-    <Text {...props} />
+  return (
+    <TextVariantContext value={props.variant}>
+      {texSources.length > 0 ? (
+        <TextWithFormulas {...props} texSources={texSources} />
+      ) : (
+        <Text {...props} />
+      )}
+    </TextVariantContext>
   );
 }
 
@@ -41,9 +45,5 @@ function TextWithFormulas({ texSources, ...textProps }: TextWithFormulasProps) {
     return Math.round(2 * extentEm * fontSize * FORMULA_SCALE);
   });
 
-  return (
-    <TextVariantContext value={textProps.variant}>
-      <Text {...textProps} style={{ lineHeight: Math.max(lineHeight, ...requiredHeights) }} />
-    </TextVariantContext>
-  );
+  return <Text {...textProps} style={{ lineHeight: Math.max(lineHeight, ...requiredHeights) }} />;
 }

@@ -1,5 +1,7 @@
 import { createContext, useContext } from 'react';
 
+import type { TextVariant } from '../../theme';
+
 export const appearances = {
   default: { variant: 'bodyLarge', color: 'textPrimary' },
   muted: { variant: 'bodySmall', color: 'textSecondary' },
@@ -22,3 +24,6 @@ export function useMarkdownContext(): MarkdownContextValue {
   if (!context) throw new Error('useMarkdownContext was called outside Markdown');
   return context;
 }
+
+/** The variant of the enclosing text, from which inline code and formulas take their size. */
+export const TextVariantContext = createContext<TextVariant>('bodyLarge');

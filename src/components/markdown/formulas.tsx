@@ -1,11 +1,11 @@
-import { createContext, memo, useContext } from 'react';
+import { memo, useContext } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { lazyTypesetter } from '../../markdown';
 import { createStyles, useTheme, type TextVariant } from '../../theme';
 import { CodeBlock } from './CodeBlock';
-import { useMarkdownContext } from './context';
+import { TextVariantContext, useMarkdownContext } from './context';
 import { useFontScale, useLazyModule } from './hooks';
 import { InlineBox } from './InlineBox';
 import { InlineCode } from './inlines';
@@ -14,9 +14,6 @@ import { InlineCode } from './inlines';
 export const FORMULA_SCALE = 1.125;
 /** The screen margins and one level of list indentation. */
 const INLINE_MARGIN = 60;
-
-/** The variant of the text around an inline formula. */
-export const TextVariantContext = createContext<TextVariant>('bodyLarge');
 
 interface FormulaLayout {
   svg: string;

@@ -1,17 +1,18 @@
 import ImageIcon from 'lucide-react-native/icons/image';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 // Unlike the design system's Text, React Native's inherits the style of the text around it.
 import { Text as Span } from 'react-native';
 
 import type { MarkdownNode } from '../../markdown';
-import { createStyles } from '../../theme';
+import { createStyles, useTheme } from '../../theme';
 import { Icon } from '../primitives/Icon';
-import { useMarkdownContext } from './context';
+import { TextVariantContext, useMarkdownContext } from './context';
 import { InlineBox } from './InlineBox';
 
 /** Nested text has no padding on a phone, so a narrow no-break space stands on each side of code. */
 const CODE_PADDING = '\u202f';
+const CODE_SCALE = 0.875;
 
 interface InlineTextProps {
   node: MarkdownNode<'text'>;
@@ -39,10 +40,11 @@ export function InlineText({ node, isInHeading }: InlineTextProps) {
 
 export function InlineCode({ code }: { code: string }) {
   const styles = useStyles();
+  const { fontSize } = useTheme().typography[useContext(TextVariantContext)];
   return (
     <Span style={styles.codeBackground}>
       {CODE_PADDING}
-      <Span style={styles.code}>{code}</Span>
+      <Span style={[styles.code, { fontSize: Math.ceil(fontSize * CODE_SCALE) }]}>{code}</Span>
       {CODE_PADDING}
     </Span>
   );
@@ -71,12 +73,12 @@ export function ImageLink({ url, description }: { url: string; description: stri
   );
 }
 
-const useStyles = createStyles(({ colors, fonts, typography }) => ({
+const useStyles = createStyles(({ colors, fonts }) => ({
   bold: fonts.semiBold,
   italic: fonts.italic,
   boldItalic: fonts.semiBoldItalic,
   strikethrough: { textDecorationLine: 'line-through' },
   codeBackground: { backgroundColor: colors.surfaceVariant },
-  code: { ...fonts.mono, fontSize: typography.codeInline.fontSize, letterSpacing: 0 },
+  code: { ...fonts.mono, letterSpacing: 0 },
   link: { color: colors.accent, textDecorationLine: 'underline' },
 }));

@@ -39,6 +39,14 @@ function isFormulaStart(text: string, closingDelimiter: string): boolean {
   return text === '' || hasTexSyntax(text);
 }
 
+/** Whether the paragraph before `line` has an unmatched `$$`, as in "So: $$", "x = 1", "$$". */
+function closesInlineFormula(state: StateBlock, line: number): boolean {
+  if (state.parentType !== 'paragraph' || getLineText(state, line) !== '$$') return false;
+  const paragraph = state.src.slice(state.bMarks[state.line], state.bMarks[line]);
+  const delimiterCount = paragraph.split('$$').length - 1;
+  return delimiterCount % 2 === 1;
+}
+
 function readFormulaLines(
   state: StateBlock,
   startLine: number,
@@ -73,7 +81,7 @@ function parseBlockMath(
     return false;
   }
   // The first line alone ends the preceding block, so later lines cannot change a frozen block.
-  if (isSilent) return true;
+  if (isSilent) return !closesInlineFormula(state, startLine);
 
   const formula = readFormulaLines(state, startLine, endLine, closingDelimiter);
   if (!formula) return false;

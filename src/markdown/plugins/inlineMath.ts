@@ -13,7 +13,10 @@ interface MathNotation {
   isFormula: (content: string, nextCharacter: string) => boolean;
 }
 
-const prosePattern = new RegExp(`\\s[a-zA-Z]{2,}(?:\\s|$)|[${CJK_RANGES}]`, 'u');
+/** A word that follows something other than an operator, or a CJK letter. */
+const prosePattern = new RegExp(`[\\w,.;:%]\\s[a-zA-Z]{2,}(?:\\s|$)|[${CJK_RANGES}]`, 'u');
+
+const variablePattern = /(?:^|[^a-z])[a-z](?![a-z])/i;
 
 function isProse(content: string): boolean {
   return !content.includes('\\') && prosePattern.test(content);
@@ -23,12 +26,13 @@ function isProse(content: string): boolean {
 function isDollarFormula(content: string, nextCharacter: string): boolean {
   if (/[\d${]/.test(nextCharacter)) return false;
   if (/\w/.test(nextCharacter) && !/[a-z\d})]$/i.test(content)) return false;
-  if (/^[/,.;)]/.test(content) || content.includes('**')) return false;
+  if (/^[/,.;)，。、；）]/.test(content) || content.includes('**')) return false;
 
   const hasLeadingSpace = /^\s/.test(content);
   if (hasLeadingSpace !== /\s$/.test(content)) return false;
-  if (hasLeadingSpace) return /[a-z]/i.test(content) && !isProse(content);
-  return hasTexSyntax(content) || !isProse(content);
+  if (hasLeadingSpace)
+    return (hasTexSyntax(content) || variablePattern.test(content)) && !isProse(content);
+  return !/^\d|\d$/.test(content) || !isProse(content);
 }
 
 const notations: MathNotation[] = [

@@ -11,9 +11,18 @@ const literalPatterns = [
   /__(?:init|main|name|file|all|doc|dict|class|str|repr|len|call|new|enter|exit|pycache)__/y,
 ];
 
+const asterisksPattern = /\*+/y;
+
+/** Whether the asterisks at `state.pos` match the preceding delimiter, as in `**Step**1`. */
+function closesEmphasis(state: StateInline): boolean {
+  const previous = state.delimiters.at(-1);
+  if (!previous?.open || previous.close) return false;
+  return matchAtPosition(state, asterisksPattern)?.[0].length === previous.length;
+}
+
 function parseLiteralDelimiter(state: StateInline, isSilent: boolean): boolean {
   const character = state.src[state.pos];
-  if (character !== '*' && character !== '_') return false;
+  if ((character !== '*' && character !== '_') || closesEmphasis(state)) return false;
   for (const pattern of literalPatterns) {
     const match = matchAtPosition(state, pattern);
     if (!match) continue;
