@@ -7,7 +7,7 @@
     <link rel="icon" href="data:," />
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root"><p class="notice" role="status">Loading the preview…</p></div>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

@@ -23,6 +23,11 @@ body,
   overflow: clip;
 }
 
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
 body {
   background: var(--background);
   -webkit-font-smoothing: antialiased;
@@ -47,5 +52,18 @@ body {
   &:disabled {
     opacity: 0.5;
     cursor: progress;
+  }
+}
+
+.notice {
+  margin: auto;
+  padding: 32px;
+  color: var(--text-secondary);
+  font: 15px/22px 'Inter-Regular';
+  text-align: center;
+
+  h1 {
+    color: var(--text);
+    font: 20px 'Inter-Bold';
   }
 }

@@ -1,8 +1,3 @@
-#root {
-  display: flex;
-  flex-direction: column;
-}
-
 /* A phone draws no focus outline around a text input, and its scroll bars take no space. */
 input,
 textarea {
@@ -42,17 +37,4 @@ textarea {
   margin: auto;
   border-radius: 3px;
   background: currentColor;
-}
-
-.disconnected-notice {
-  margin: auto;
-  padding: 32px;
-  color: var(--text-secondary);
-  font: 15px/22px 'Inter-Regular';
-  text-align: center;
-
-  h1 {
-    color: var(--text);
-    font: 20px 'Inter-Bold';
-  }
 }

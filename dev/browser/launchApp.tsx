@@ -35,7 +35,7 @@ export async function launchApp(root: Root): Promise<void> {
 
 function DisconnectedNotice() {
   return (
-    <div className="disconnected-notice" role="alert">
+    <div className="notice" role="alert">
       <h1>Keyfold has stopped</h1>
       <p>The preview server is not running, or this install is open in another tab.</p>
       <button className="button" onClick={() => location.reload()}>

@@ -57,6 +57,7 @@ export function createViteConfig(mode: BundleMode): InlineConfig {
     build: { rolldownOptions: { moduleTypes }, minify: false, reportCompressedSize: false },
     server: {
       cors: false,
+      warmup: { clientFiles: ['./browser/launchApp.tsx'] },
       // The default is the whole project, which contains the installs' keystore files.
       fs: {
         allow: ['assets', 'dev', 'node_modules', 'src'].map(name => join(PROJECT_DIRECTORY, name)),
