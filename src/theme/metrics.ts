@@ -25,7 +25,7 @@ export const sizes = {
   floatingButtonInset: 72,
 };
 
-export const motion = { durationShort: 120, durationMedium: 200, durationLong: 320 };
+export const motion = { durationShort: 120, durationMedium: 200 };
 
 export const opacity = { pressed: 0.7, disabled: 0.45 };
 

@@ -1,10 +1,11 @@
-import { useState, type Ref } from 'react';
+import { useContext, useState, type Ref } from 'react';
 import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 
 import { createStyles, useTheme } from '../../theme';
+import { MaxFontScaleContext } from '../primitives/Text';
 
 export interface TextInputProps extends NativeTextInputProps {
   value: string;
@@ -28,6 +29,7 @@ const verbatimInputProps = {
 export function TextInput({ value, onChangeText, mono, style, ...inputProps }: TextInputProps) {
   const { colors, isDark } = useTheme();
   const styles = useStyles();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const [text, setText] = useState(value);
   const [previousValue, setPreviousValue] = useState(value);
   if (value !== previousValue) {
@@ -44,7 +46,7 @@ export function TextInput({ value, onChangeText, mono, style, ...inputProps }: T
     <NativeTextInput
       value={text}
       onChangeText={handleChangeText}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScale}
       placeholderTextColor={colors.textTertiary}
       cursorColor={colors.accent}
       keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -4,12 +4,12 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, View, type ViewProps } from 'react-native';
 
 import { createStyles, LARGE_FONT_SCALE } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
 import { Icon } from '../primitives/Icon';
-import { Text, type TextProps } from '../primitives/Text';
+import { MaxFontScaleContext, Text, type TextProps } from '../primitives/Text';
 
 interface AppBarProps {
   title: string;
@@ -21,14 +21,14 @@ interface AppBarProps {
 export function RootAppBar({ title, children }: AppBarProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.bar, styles.rootBar]}>
+    <Bar style={styles.rootBar}>
       <View style={styles.titleBlock}>
         <BarText role="heading" variant="display">
           {title}
         </BarText>
       </View>
       {children}
-    </View>
+    </Bar>
   );
 }
 
@@ -36,7 +36,7 @@ export function RootAppBar({ title, children }: AppBarProps) {
 export function AppBar({ title, subtitle, children }: AppBarProps & { subtitle?: string }) {
   const styles = useStyles();
   return (
-    <View style={styles.bar}>
+    <Bar>
       <BackButton />
       <View style={styles.titleBlock}>
         <BarText role="heading" variant="headline">
@@ -49,7 +49,7 @@ export function AppBar({ title, subtitle, children }: AppBarProps & { subtitle?:
         )}
       </View>
       {children}
-    </View>
+    </Bar>
   );
 }
 
@@ -73,7 +73,7 @@ export function ChatAppBar({
   const styles = useStyles();
   const color = warning ? 'warning' : 'accent';
   return (
-    <View style={[styles.bar, styles.chatBar]}>
+    <Bar style={styles.chatBar}>
       <BackButton />
       <Pressable
         role="button"
@@ -91,7 +91,16 @@ export function ChatAppBar({
         </View>
       </Pressable>
       {children}
-    </View>
+    </Bar>
+  );
+}
+
+function Bar({ style, children }: ViewProps) {
+  const styles = useStyles();
+  return (
+    <MaxFontScaleContext value={LARGE_FONT_SCALE}>
+      <View style={[styles.bar, style]}>{children}</View>
+    </MaxFontScaleContext>
   );
 }
 
@@ -109,7 +118,7 @@ function BackButton() {
 }
 
 function BarText(props: TextProps) {
-  return <Text numberOfLines={1} maxFontSizeMultiplier={LARGE_FONT_SCALE} {...props} />;
+  return <Text numberOfLines={1} {...props} />;
 }
 
 const useStyles = createStyles(({ colors, opacity, sizes, spacing }) => ({

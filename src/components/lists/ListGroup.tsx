@@ -2,7 +2,7 @@ import { useContext, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { createStyles, useTheme } from '../../theme';
+import { createStyles } from '../../theme';
 import { IsInOverlayContext } from '../overlays/Overlay';
 
 export interface RowPosition {
@@ -25,13 +25,12 @@ interface ListGroupProps extends Partial<RowPosition> {
  */
 export function ListGroup({ isFirst = true, isLast = true, children, style }: ListGroupProps) {
   const styles = useStyles();
-  const { radius } = useTheme();
-  const cornerRadius = useContext(IsInOverlayContext) ? radius.card : radius.panel;
+  const isInOverlay = useContext(IsInOverlayContext);
   return (
     <View
       style={[
         styles.panel,
-        { borderRadius: cornerRadius },
+        isInOverlay && styles.inOverlay,
         !isFirst && styles.openTop,
         !isLast && styles.openBottom,
         style,
@@ -47,13 +46,15 @@ export function RowDivider({ inset = 0 }: { inset?: number }) {
   return <Divider style={[useStyles().divider, { left: inset }]} />;
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, radius }) => ({
   panel: {
     overflow: 'hidden',
+    borderRadius: radius.panel,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  inOverlay: { borderRadius: radius.card },
   openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   openBottom: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   firstDividerClip: { marginTop: -1 },

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
@@ -45,7 +45,11 @@ function AnimatedSheet(props: BottomSheetProps & { onHidden: () => void }) {
   const { visible, onClose, onHidden, fullHeight, swipeable = true } = props;
   const { colors, spacing } = useTheme();
   const styles = useStyles();
-  const maxHeight = useSafeAreaFrame().height - useSafeAreaInsets().top - spacing.space8;
+  // The library positions the sheet when its size changes, from the last measured window height.
+  // A size that follows the same measurement keeps the position correct after a rotation.
+  const [frame, setFrame] = useState(useSafeAreaFrame());
+  const maxHeight = frame.height - useSafeAreaInsets().top - spacing.space8;
+  const size = { width: frame.width, height: fullHeight ? maxHeight : undefined };
   const sheetRef = useRef<ActionSheetRef>(null);
   const [isShown, setIsShown] = useState(false);
 
@@ -57,7 +61,7 @@ function AnimatedSheet(props: BottomSheetProps & { onHidden: () => void }) {
 
   // The library's swipe gesture keeps the callbacks of its first render.
   const latestProps = useRef(props);
-  useEffect(() => {
+  useLayoutEffect(() => {
     latestProps.current = props;
   });
 
@@ -66,26 +70,28 @@ function AnimatedSheet(props: BottomSheetProps & { onHidden: () => void }) {
   }
 
   return (
-    <ActionSheet
-      ref={sheetRef}
-      isModal={false}
-      gestureEnabled={swipeable}
-      headerAlwaysVisible
-      disableElevation
-      closeOnPressBack={false}
-      closeOnTouchBackdrop={false}
-      onTouchBackdrop={() => onClose()}
-      onBeforeShow={() => setIsShown(true)}
-      onBeforeClose={reportSwipe}
-      onClose={() => setIsShown(false)}
-      overlayColor={colors.scrim}
-      defaultOverlayOpacity={1}
-      backdropProps={{ accessible: false, tabIndex: -1 }}
-      indicatorStyle={styles.handle}
-      containerStyle={{ ...styles.sheet, height: fullHeight ? maxHeight : undefined }}
-    >
-      <SheetContent {...props} />
-    </ActionSheet>
+    <View onLayout={event => setFrame(event.nativeEvent.layout)} style={styles.body}>
+      <ActionSheet
+        ref={sheetRef}
+        isModal={false}
+        gestureEnabled={swipeable}
+        headerAlwaysVisible
+        disableElevation
+        closeOnPressBack={false}
+        closeOnTouchBackdrop={false}
+        onTouchBackdrop={() => onClose()}
+        onBeforeShow={() => setIsShown(true)}
+        onBeforeClose={reportSwipe}
+        onClose={() => setIsShown(false)}
+        overlayColor={colors.scrim}
+        defaultOverlayOpacity={1}
+        backdropProps={{ accessible: false, tabIndex: -1 }}
+        indicatorStyle={styles.handle}
+        containerStyle={{ ...styles.sheet, ...size }}
+      >
+        <SheetContent {...props} />
+      </ActionSheet>
+    </View>
   );
 }
 

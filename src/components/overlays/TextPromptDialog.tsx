@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { useTranslateError } from '../../i18n';
 import { TextField, type TextFieldProps } from '../fields/TextField';
@@ -24,6 +25,11 @@ interface TextPromptDialogProps
 
 export function TextPromptDialog({ visible, ...props }: TextPromptDialogProps) {
   return visible ? <OpenTextPromptDialog {...props} /> : null;
+}
+
+/** Waits one frame, because a sheet that closes in the same render dismisses the keyboard. */
+function focusInput(input: TextInput | null) {
+  if (input) requestAnimationFrame(() => input.focus());
 }
 
 function OpenTextPromptDialog({
@@ -80,7 +86,7 @@ function OpenTextPromptDialog({
           value={text}
           onChangeText={changeText}
           error={error}
-          autoFocus
+          ref={focusInput}
           selectTextOnFocus
           enterKeyHint="done"
           onSubmitEditing={submitText}

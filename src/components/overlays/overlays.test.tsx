@@ -70,6 +70,15 @@ test('unmounts the content of a closed sheet', async () => {
   );
 });
 
+test('does not call onClose when the caller hides the sheet', () => {
+  const sheetProps = { title: 'Chat actions', onClose: jest.fn(), children: null };
+  renderComponent(<BottomSheet visible {...sheetProps} />);
+
+  screen.rerender(<BottomSheet visible={false} {...sheetProps} />);
+
+  expect(sheetProps.onClose).not.toHaveBeenCalled();
+});
+
 test('keeps the typed text and shows the error when a prompt fails to save', async () => {
   const onSubmit = () => Promise.reject(new AppError('storage_full', 'ENOSPC'));
   const { user } = renderComponent(

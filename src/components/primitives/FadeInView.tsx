@@ -1,15 +1,22 @@
+import { useEffect } from 'react';
 import type { ViewProps } from 'react-native';
-import Animated, { FadeIn, ReduceMotion, useReducedMotion } from 'react-native-reanimated';
+import Animated, {
+  ReduceMotion,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { useTheme } from '../../theme';
 
-export function FadeInView(props: ViewProps) {
+export function FadeInView({ style, ...viewProps }: ViewProps) {
   const { motion } = useTheme();
   const duration = useReducedMotion() ? motion.durationShort : motion.durationMedium;
-  return (
-    <Animated.View
-      entering={FadeIn.duration(duration).reduceMotion(ReduceMotion.Never)}
-      {...props}
-    />
-  );
+  const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useEffect(() => {
+    opacity.set(withTiming(1, { duration, reduceMotion: ReduceMotion.Never }));
+  }, [opacity, duration]);
+  return <Animated.View style={[style, fadeStyle]} {...viewProps} />;
 }

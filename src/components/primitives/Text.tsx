@@ -1,6 +1,9 @@
+import { createContext, useContext } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTheme, type ColorName, type FontName, type TextVariant } from '../../theme';
+
+export const MaxFontScaleContext = createContext(2);
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -22,9 +25,10 @@ export function Text({
   ...textProps
 }: TextProps) {
   const { colors, fonts, typography } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         typography[variant],
         { color: colors[color] },

@@ -43,7 +43,6 @@ export const models = {
   },
   settings: {
     title: 'Model settings',
-    subtitle: '{{providerName}} · {{remoteId}}',
     displayName: 'Display name',
     capabilities: 'Capabilities',
     defaults: 'Defaults',

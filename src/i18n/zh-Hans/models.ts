@@ -45,7 +45,6 @@ export const models: typeof english = {
   },
   settings: {
     title: '模型设置',
-    subtitle: '{{providerName}} · {{remoteId}}',
     displayName: '显示名称',
     capabilities: '能力',
     defaults: '默认参数',

@@ -6,7 +6,7 @@ export const providers: typeof english = {
   firstRun: {
     welcome: '欢迎使用 Keyfold',
     title: '添加服务商即可开始',
-    description: '使用你自己的密钥，或连接在你电脑上运行的模型。',
+    description: '使用自己的密钥，或连接电脑上运行的模型。',
     destinations: { hosted: '云端模型', computer: '你的电脑', server: '你的服务器' },
     storage: { title: '数据保存在本机', description: '对话、文档和图片，无需账号。' },
     keys: { title: '密钥存放在安全密钥库', description: '除非你主动选择，否则不会写入备份。' },

@@ -24,6 +24,7 @@ import {
   useGetModelQuery,
   useUpdateModelMutation,
 } from '../../state/providersApi';
+import { joinCaption } from '../../text';
 import { FavoriteButton } from './FavoriteButton';
 import type { ProviderModel } from './modelList';
 import { ModelSettingsFields } from './ModelSettingsFields';
@@ -65,10 +66,7 @@ function ModelEditor({ model, provider }: ProviderModel) {
 
   return (
     <Screen>
-      <AppBar
-        title={t('settings.title')}
-        subtitle={t('settings.subtitle', { providerName: provider.name, remoteId: model.remoteId })}
-      >
+      <AppBar title={t('settings.title')} subtitle={joinCaption([provider.name, model.remoteId])}>
         <FavoriteButton model={model} />
         <Button
           label={t('common:save')}

@@ -1,7 +1,7 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useFieldArray, useFormContext, useFormState } from 'react-hook-form';
+import { useController, useFormContext, type FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -10,13 +10,15 @@ import {
   Button,
   ButtonPair,
   Footnote,
-  FormTextField,
   ListGroup,
   ListItem,
   Section,
+  TextField,
 } from '../../components';
 import type { ProviderForm } from '../../providers';
 import { useTranslateFieldError } from './useTranslateFieldError';
+
+type Header = ProviderForm['headers'][number];
 
 const EXAMPLE_HEADER_NAME = 'X-Project-ID';
 
@@ -24,28 +26,33 @@ const EXAMPLE_HEADER_NAME = 'X-Project-ID';
 export function HeadersRow() {
   const { t } = useTranslation(['providers', 'common']);
   const translateFieldError = useTranslateFieldError();
-  const { control, getValues, trigger } = useFormContext<ProviderForm>();
-  const { errors } = useFormState({ control });
-  const { fields, append, remove } = useFieldArray({ control, name: 'headers' });
+  const { control, trigger } = useFormContext<ProviderForm>();
+  // One controller holds the whole list: a closing sheet still renders the rows that were just
+  // removed, and controllers of their own would register them again.
+  const { field, formState } = useController({ control, name: 'headers' });
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const headers = field.value;
+  const errors = formState.errors.headers;
   const summary =
-    fields.length > 0 ? t('headers.count', { count: fields.length }) : t('common:none');
+    headers.length > 0 ? t('headers.count', { count: headers.length }) : t('common:none');
 
   function addHeader() {
-    append({ name: '', value: '' }, { shouldFocus: false });
+    field.onChange([...headers, { name: '', value: '' }]);
+  }
+
+  function changeHeaders(nextHeaders: Header[]) {
+    field.onChange(nextHeaders);
+    if (errors) void trigger('headers');
   }
 
   function openSheet() {
-    if (fields.length === 0) addHeader();
+    if (headers.length === 0) addHeader();
     setIsSheetVisible(true);
   }
 
   /** Removes blank headers and returns whether the others are valid. */
   function validateHeaders(): Promise<boolean> {
-    const blankIndexes = getValues('headers').flatMap(({ name, value }, index) =>
-      name.trim() === '' && value.trim() === '' ? [index] : []
-    );
-    if (blankIndexes.length > 0) remove(blankIndexes);
+    field.onChange(headers.filter(({ name, value }) => name.trim() !== '' || value.trim() !== ''));
     return trigger('headers');
   }
 
@@ -62,8 +69,8 @@ export function HeadersRow() {
     <>
       <ListItem
         title={t('headers.title')}
-        value={errors.headers ? undefined : summary}
-        trailing={errors.headers && <Badge tone="error" label={t('headers.invalid')} />}
+        value={errors ? undefined : summary}
+        trailing={errors && <Badge tone="error" label={t('headers.invalid')} />}
         chevron
         onPress={openSheet}
       />
@@ -79,33 +86,54 @@ export function HeadersRow() {
           </ButtonPair>
         }
       >
-        {fields.map((field, index) => (
+        {headers.map((header, index) => (
           <Section
-            key={field.id}
+            key={index}
             title={t('headers.section', { number: index + 1 })}
-            action={{ label: t('headers.remove'), onPress: () => remove(index) }}
+            action={{
+              label: t('headers.remove'),
+              onPress: () => changeHeaders(headers.toSpliced(index, 1)),
+            }}
           >
-            <ListGroup>
-              <FormTextField
-                control={control}
-                name={`headers.${index}.name`}
-                label={t('headers.name')}
-                placeholder={EXAMPLE_HEADER_NAME}
-                error={translateFieldError(errors.headers?.[index]?.name)}
-                mono
-              />
-              <FormTextField
-                control={control}
-                name={`headers.${index}.value`}
-                label={t('headers.value')}
-                error={translateFieldError(errors.headers?.[index]?.value)}
-                secret="key"
-              />
-            </ListGroup>
+            <HeaderFields
+              header={header}
+              errors={errors?.[index]}
+              onChange={nextHeader => changeHeaders(headers.toSpliced(index, 1, nextHeader))}
+            />
           </Section>
         ))}
         <Footnote icon={LockKeyhole}>{t('headers.keystoreNote')}</Footnote>
       </BottomSheet>
     </>
+  );
+}
+
+interface HeaderFieldsProps {
+  header: Header;
+  errors: Partial<Record<keyof Header, FieldError>> | undefined;
+  onChange: (header: Header) => void;
+}
+
+function HeaderFields({ header, errors, onChange }: HeaderFieldsProps) {
+  const { t } = useTranslation('providers');
+  const translateFieldError = useTranslateFieldError();
+  return (
+    <ListGroup>
+      <TextField
+        label={t('headers.name')}
+        placeholder={EXAMPLE_HEADER_NAME}
+        value={header.name}
+        onChangeText={name => onChange({ ...header, name })}
+        error={translateFieldError(errors?.name)}
+        mono
+      />
+      <TextField
+        label={t('headers.value')}
+        value={header.value}
+        onChangeText={value => onChange({ ...header, value })}
+        error={translateFieldError(errors?.value)}
+        secret="key"
+      />
+    </ListGroup>
   );
 }

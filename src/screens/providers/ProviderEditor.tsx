@@ -22,7 +22,7 @@ import { ProviderTestPanel } from './ProviderTestPanel';
 import { useProviderForm, type SavedProviderForm } from './useProviderForm';
 import { useProviderTests } from './useProviderTests';
 
-export interface ProviderEditorProps {
+interface ProviderEditorProps {
   preset: ProviderPreset;
   /** `null` when the editor was opened from the provider picker. */
   savedForm: SavedProviderForm | null;
