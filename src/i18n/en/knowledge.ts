@@ -78,11 +78,10 @@ export const knowledge = {
     },
     dismissNamed: 'Dismiss {{name}}',
     removeNamed: 'Remove {{name}}',
-    remove: 'Remove document',
-    removeTitle: 'Remove “{{name}}”?',
+    remove: 'Delete document',
+    removeTitle: 'Delete “{{name}}”?',
     removeMessage:
       'Keyfold deletes its copy and its passages. Earlier answers keep the passages that they cited.',
-    removeConfirm: 'Remove',
   },
   paste: {
     name: 'Name (optional)',

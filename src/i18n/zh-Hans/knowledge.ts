@@ -76,10 +76,9 @@ export const knowledge: typeof english = {
     },
     dismissNamed: '忽略 {{name}}',
     removeNamed: '移除 {{name}}',
-    remove: '移除文档',
-    removeTitle: '移除“{{name}}”？',
+    remove: '删除文档',
+    removeTitle: '删除“{{name}}”？',
     removeMessage: 'Keyfold 将删除其副本和段落。之前的回答仍会保留所引用的段落。',
-    removeConfirm: '移除',
   },
   paste: {
     name: '名称（可选）',

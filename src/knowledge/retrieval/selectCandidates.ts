@@ -11,6 +11,7 @@ export interface VectorIndex {
 const MAX_EXACT_SCAN_COUNT = 2000;
 const MIN_CANDIDATE_COUNT = 1000;
 const CANDIDATE_SHARE = 0.1;
+const REFERENCE_DIMENSION = 1536;
 const ROWS_PER_STEP = 5000;
 
 /**
@@ -35,10 +36,16 @@ export async function selectCandidates(
     distances.set(calculateHammingDistances(signCodes, queryCode), start);
     await yieldToEventLoop(signal);
   }
-  const candidateCount = Math.max(MIN_CANDIDATE_COUNT, Math.ceil(rowCount * CANDIDATE_SHARE));
+  const candidateCount = getCandidateCount(rowCount, queryVector.length);
   return selectNearestRows(distances, queryVector.length, candidateCount).map(
     row => index.rowNumbers[row]!
   );
+}
+
+/** Shorter vectors have less accurate sign codes and are cheaper to score, so more are scored. */
+function getCandidateCount(rowCount: number, dimension: number): number {
+  const count = Math.max(MIN_CANDIDATE_COUNT, rowCount * CANDIDATE_SHARE);
+  return Math.ceil(count * Math.max(1, REFERENCE_DIMENSION / dimension));
 }
 
 function calculateHammingDistances(signCodes: Int32Array, queryCode: Int32Array): Uint16Array {

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Chip } from '../../components';
 import { CitationMarker } from '../../components/markdown';
+import { joinCaption } from '../../text';
 import { createStyles } from '../../theme';
-import { joinCaption } from './captions';
 import type { CitationListProps } from './PassageList';
 
 export function DocumentCitationChips({ citations, onOpenSource }: CitationListProps) {

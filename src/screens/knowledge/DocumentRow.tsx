@@ -18,7 +18,7 @@ import { useTranslateError } from '../../i18n';
 import { PDF_MIME, type SkippedFile } from '../../knowledge';
 import { useAppSelector } from '../../state/hooks';
 import { createStyles } from '../../theme';
-import { CAPTION_SEPARATOR, useDescribeDocument } from './captions';
+import { useDescribeDocument } from './useDescribeDocument';
 import { getDocumentIcon } from './documentIcon';
 
 interface DocumentRowProps {
@@ -103,6 +103,8 @@ function FailedDocumentRow({
   onRemove,
 }: DocumentRowProps & { error: ErrorInfo }) {
   const { t } = useTranslation('knowledge');
+  // Removing a file that gave no text loses nothing, so it needs no confirmation.
+  const isDisposable = document.sectionCount === null && !document.isPasted;
   const isScan = error.code === 'no_text_found' && document.mime === PDF_MIME;
   const hint = t(isScan ? 'documents.hints.scan' : 'documents.hints.details');
   return (
@@ -110,11 +112,14 @@ function FailedDocumentRow({
       leading={<IconTile icon={FileX} tone="error" />}
       title={document.name}
       subtitle={<ErrorCaption error={error} tone="error" hint={hint} />}
+      chevron={!isDisposable}
       control={
-        <RemoveButton
-          label={t('documents.removeNamed', { name: document.name })}
-          onPress={onRemove}
-        />
+        isDisposable && (
+          <RemoveButton
+            label={t('documents.removeNamed', { name: document.name })}
+            onPress={onRemove}
+          />
+        )
       }
       onPress={onPress}
     />
@@ -161,8 +166,7 @@ function ErrorCaption({ error, tone, hint }: ErrorCaptionProps) {
       <Text variant="footnote" font="medium" color={tone}>
         {translateError(error).title}
       </Text>
-      {CAPTION_SEPARATOR}
-      {hint}
+      {` · ${hint}`}
     </>
   );
 }

@@ -1,10 +1,10 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, BottomSheet, IconTile, ListGroup, ListItem } from '../../components';
+import { Banner, BottomSheet, DeleteRow, IconTile } from '../../components';
 import type { KnowledgeDocument } from '../../core';
-import { formatPageRanges } from '../../knowledge';
-import { useDescribeDocument } from './captions';
+import { deleteDocument, formatPageRanges } from '../../knowledge';
+import { useServices } from '../../state/hooks';
+import { useDescribeDocument } from './useDescribeDocument';
 import { DocumentError } from './DocumentError';
 import { getDocumentIcon } from './documentIcon';
 import { DocumentPreview } from './DocumentPreview';
@@ -12,12 +12,12 @@ import { DocumentPreview } from './DocumentPreview';
 interface DocumentSheetProps {
   /** The sheet is closed while this is `undefined`. */
   document: KnowledgeDocument | undefined;
-  onRemove: (document: KnowledgeDocument) => void;
   onClose: () => void;
 }
 
-export function DocumentSheet({ document, onRemove, onClose }: DocumentSheetProps) {
+export function DocumentSheet({ document, onClose }: DocumentSheetProps) {
   const { t } = useTranslation('knowledge');
+  const services = useServices();
   const describeDocument = useDescribeDocument();
   return (
     <BottomSheet
@@ -28,14 +28,12 @@ export function DocumentSheet({ document, onRemove, onClose }: DocumentSheetProp
       fullHeight={(document?.sectionCount ?? 0) > 1}
       footer={
         document && (
-          <ListGroup>
-            <ListItem
-              icon={Trash}
-              tone="error"
-              title={t('documents.remove')}
-              onPress={() => onRemove(document)}
-            />
-          </ListGroup>
+          <DeleteRow
+            label={t('documents.remove')}
+            title={t('documents.removeTitle', { name: document.name })}
+            message={t('documents.removeMessage')}
+            onDelete={() => deleteDocument(services, document.id)}
+          />
         )
       }
       onClose={onClose}

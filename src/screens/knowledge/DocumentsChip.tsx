@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, useSnackbar } from '../../components';
 import { useAppNavigation } from '../../navigation/routes';
 import { useGetRetrievalStatusQuery } from '../../state/knowledgeApi';
-import { joinCaption } from './captions';
+import { joinCaption } from '../../text';
 
 interface DocumentsChipProps {
   folderId: string | null;

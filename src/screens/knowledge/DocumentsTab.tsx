@@ -16,17 +16,21 @@ import {
   type Action,
 } from '../../components';
 import type { KnowledgeDocument } from '../../core';
-import { cancelIndexing, type KnowledgeOverview, type SkippedFile } from '../../knowledge';
+import {
+  cancelIndexing,
+  deleteDocument,
+  type KnowledgeOverview,
+  type SkippedFile,
+} from '../../knowledge';
 import { useServices } from '../../state/hooks';
 import { useListDocumentsQuery } from '../../state/knowledgeApi';
+import { joinCaption } from '../../text';
 import { createStyles } from '../../theme';
 import { AddDocumentsButton } from './AddDocumentsButton';
-import { joinCaption } from './captions';
 import { DestinationNote } from './DestinationNote';
 import { DocumentRow, SkippedFileRow } from './DocumentRow';
 import { DocumentSheet } from './DocumentSheet';
 import { IndexBanner } from './IndexBanner';
-import { RemoveDocumentDialog } from './RemoveDocumentDialog';
 import { useSaveSettings } from './useSaveSettings';
 
 interface DocumentsTabProps {
@@ -60,7 +64,6 @@ export function DocumentsTab({
   const saveSettings = useSaveSettings(folderId);
   const documentsQuery = useListDocumentsQuery(folderId);
   const [openDocumentId, setOpenDocumentId] = useState<string | null>(null);
-  const [documentToRemove, setDocumentToRemove] = useState<KnowledgeDocument | null>(null);
   const documents = documentsQuery.data;
   if (!documents) return <QueryStatus query={documentsQuery} />;
 
@@ -98,7 +101,7 @@ export function DocumentsTab({
       <DocumentRow
         document={row}
         onPress={() => setOpenDocumentId(row.id)}
-        onRemove={() => setDocumentToRemove(row)}
+        onRemove={() => deleteDocument(services, row.id).catch(showError)}
       />
     ) : (
       <SkippedFileRow
@@ -149,15 +152,8 @@ export function DocumentsTab({
       </ScreenFooter>
       <DocumentSheet
         document={documents.find(document => document.id === openDocumentId)}
-        onRemove={setDocumentToRemove}
         onClose={() => setOpenDocumentId(null)}
       />
-      {documentToRemove && (
-        <RemoveDocumentDialog
-          document={documentToRemove}
-          onClose={() => setDocumentToRemove(null)}
-        />
-      )}
     </>
   );
 }

@@ -1,12 +1,12 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Search from 'lucide-react-native/icons/search';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   BottomSheet,
   ConfirmDialog,
+  DeleteRow,
   ListGroup,
   ListItem,
   useSnackbar,
@@ -26,8 +26,6 @@ interface KnowledgeMenuSheetProps extends OverlayProps {
   onOpenSearch: () => void;
 }
 
-type MenuDialog = 'rebuild' | 'delete';
-
 export function KnowledgeMenuSheet({
   visible,
   overview,
@@ -35,25 +33,24 @@ export function KnowledgeMenuSheet({
   onClose,
 }: KnowledgeMenuSheetProps) {
   const { knowledgeBase, status, chunkCount } = overview;
-  const { t } = useTranslation(['knowledge', 'common']);
+  const { t } = useTranslation('knowledge');
   const services = useServices();
   const { showError } = useSnackbar();
-  const [openDialog, setOpenDialog] = useState<MenuDialog | null>(null);
-  const closeDialog = () => setOpenDialog(null);
+  const [isConfirmingRebuild, setIsConfirmingRebuild] = useState(false);
 
-  function showDialog(dialog: MenuDialog) {
+  function requestRebuild() {
     onClose();
-    setOpenDialog(dialog);
+    setIsConfirmingRebuild(true);
   }
 
   function confirmRebuild() {
-    closeDialog();
+    setIsConfirmingRebuild(false);
     rebuildIndex(services, knowledgeBase.folderId).catch(showError);
   }
 
-  function confirmDeletion() {
-    closeDialog();
-    deleteKnowledgeBases(services, [knowledgeBase.folderId]).catch(showError);
+  async function deleteKnowledgeBase() {
+    onClose();
+    await deleteKnowledgeBases(services, [knowledgeBase.folderId]);
   }
 
   return (
@@ -70,37 +67,26 @@ export function KnowledgeMenuSheet({
             icon={RefreshCw}
             title={t('rebuild.action')}
             disabled={chunkCount === 0 || isEmbedModelMissing(knowledgeBase)}
-            onPress={() => showDialog('rebuild')}
+            onPress={requestRebuild}
           />
         </ListGroup>
-        <ListGroup>
-          <ListItem
-            icon={Trash}
-            tone="error"
-            title={t('menu.delete')}
-            onPress={() => showDialog('delete')}
-          />
-        </ListGroup>
+        <DeleteRow
+          label={t('menu.delete')}
+          title={t('menu.deleteTitle')}
+          message={t('menu.deleteMessage')}
+          onDelete={deleteKnowledgeBase}
+        />
       </BottomSheet>
       <ConfirmDialog
-        visible={openDialog === 'rebuild'}
+        visible={isConfirmingRebuild}
         title={t('rebuild.confirmTitle')}
         message={t('rebuild.confirmMessage')}
         confirmLabel={t('rebuild.action')}
         onConfirm={confirmRebuild}
-        onClose={closeDialog}
+        onClose={() => setIsConfirmingRebuild(false)}
       >
         <DestinationNote overview={overview} />
       </ConfirmDialog>
-      <ConfirmDialog
-        visible={openDialog === 'delete'}
-        title={t('menu.deleteTitle')}
-        message={t('menu.deleteMessage')}
-        confirmLabel={t('common:delete')}
-        destructive
-        onConfirm={confirmDeletion}
-        onClose={closeDialog}
-      />
     </>
   );
 }

@@ -2,12 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { KnowledgeDocument } from '../../core';
 import { useFormatters } from '../../i18n';
-
-export const CAPTION_SEPARATOR = ' · ';
-
-export function joinCaption(parts: readonly (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(CAPTION_SEPARATOR);
-}
+import { joinCaption } from '../../text';
 
 /** Returns a function that gives, for example, "412 KB · 38 passages". */
 export function useDescribeDocument() {
