@@ -6,6 +6,7 @@ export {
   listDocuments,
   listFolderNames,
 } from './documentQueries';
+export type { EncodingSample } from './extraction/encodingSamples';
 export { PDF_MIME } from './extraction/mimeTypes';
 export { formatPageRanges } from './formatPageRanges';
 export { isEmbedModelMissing } from './indexFingerprint';

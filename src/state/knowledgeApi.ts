@@ -1,3 +1,4 @@
+import type { DocumentSection, KnowledgeDocument, RetrievalStatus } from '../core';
 import {
   findDocument,
   findDocumentSection,
@@ -6,8 +7,15 @@ import {
   listDocumentEncodings,
   listDocuments,
   listFolderNames,
+  type EncodingSample,
+  type KnowledgeOverview,
 } from '../knowledge';
 import { api, createQueryFn } from './api';
+
+interface SectionRequest {
+  documentId: string;
+  ordinal: number;
+}
 
 /** Deleting or renaming the embedding model or its provider also changes a knowledge base. */
 function getKnowledgeBaseTags(folderId: string) {
@@ -16,41 +24,33 @@ function getKnowledgeBaseTags(folderId: string) {
 
 const knowledgeApi = api.injectEndpoints({
   endpoints: build => ({
-    getRetrievalStatus: build.query({
-      queryFn: createQueryFn(({ database }, folderId: string | null) =>
-        getRetrievalStatus(database, folderId)
-      ),
+    getRetrievalStatus: build.query<RetrievalStatus, string | null>({
+      queryFn: createQueryFn(({ database }, folderId) => getRetrievalStatus(database, folderId)),
       providesTags: (_status, _error, folderId) => (folderId ? getKnowledgeBaseTags(folderId) : []),
     }),
-    getKnowledgeOverview: build.query({
-      queryFn: createQueryFn(({ database }, folderId: string) =>
-        getKnowledgeOverview(database, folderId)
-      ),
+    getKnowledgeOverview: build.query<KnowledgeOverview, string>({
+      queryFn: createQueryFn(({ database }, folderId) => getKnowledgeOverview(database, folderId)),
       providesTags: (_overview, _error, folderId) => getKnowledgeBaseTags(folderId),
     }),
-    listFolderNames: build.query({
-      queryFn: createQueryFn(({ database }, folderId: string) =>
-        listFolderNames(database, folderId)
-      ),
+    listFolderNames: build.query<string[], string>({
+      queryFn: createQueryFn(({ database }, folderId) => listFolderNames(database, folderId)),
       providesTags: ['Folder'],
     }),
-    listDocuments: build.query({
-      queryFn: createQueryFn(({ database }, folderId: string) => listDocuments(database, folderId)),
+    listDocuments: build.query<KnowledgeDocument[], string>({
+      queryFn: createQueryFn(({ database }, folderId) => listDocuments(database, folderId)),
       providesTags: (_documents, _error, folderId) => [{ type: 'Document', id: folderId }],
     }),
-    findDocument: build.query({
-      queryFn: createQueryFn(({ database }, documentId: string) =>
-        findDocument(database, documentId)
-      ),
+    findDocument: build.query<KnowledgeDocument | null, string>({
+      queryFn: createQueryFn(({ database }, documentId) => findDocument(database, documentId)),
       providesTags: document => [{ type: 'Document', id: document?.folderId }],
     }),
-    findDocumentSection: build.query({
-      queryFn: createQueryFn(({ database }, section: { documentId: string; ordinal: number }) =>
-        findDocumentSection(database, section.documentId, section.ordinal)
+    findDocumentSection: build.query<DocumentSection | null, SectionRequest>({
+      queryFn: createQueryFn(({ database }, { documentId, ordinal }) =>
+        findDocumentSection(database, documentId, ordinal)
       ),
       keepUnusedDataFor: 0,
     }),
-    listDocumentEncodings: build.query({
+    listDocumentEncodings: build.query<EncodingSample[], string>({
       queryFn: createQueryFn(listDocumentEncodings),
       keepUnusedDataFor: 0,
     }),
