@@ -8,6 +8,11 @@ textarea {
   scrollbar-width: none;
 }
 
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 .status-bar,
 .home-indicator {
   position: fixed;

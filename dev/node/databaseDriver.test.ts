@@ -43,6 +43,14 @@ test('binds booleans and whole numbers as integers', async () => {
   expect(rows).toEqual([{ flag: 1, type: 'integer' }]);
 });
 
+test('binds numbered parameters', async () => {
+  const connection = await openConnection();
+
+  const { rows } = await connection.execute('SELECT ?2 || ?1 || ?2 AS text', ['a', 'b']);
+
+  expect(rows).toEqual([{ text: 'bab' }]);
+});
+
 test('returns a blob as an ArrayBuffer', async () => {
   const connection = await openConnection();
 

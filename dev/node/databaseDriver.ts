@@ -52,7 +52,7 @@ function runStatement(
   parameters: readonly SqlValue[]
 ): SqlResult {
   assertSupportedOnPhone(sql);
-  const values = Array.from(parameters, toBoundValue);
+  const values = toBindings(sql, parameters);
   try {
     // `prepare` rejects a string with more than one statement.
     const statement = sqlite.prepare<unknown[], Record<string, StoredValue>>(sql);
@@ -63,6 +63,13 @@ function runStatement(
     // Under Jest, the addon's errors belong to another realm and fail `instanceof Error`.
     throw new Error(getErrorMessage(error), { cause: error });
   }
+}
+
+/** better-sqlite3 treats a numbered parameter such as `?1` as a named one. */
+function toBindings(sql: string, parameters: readonly SqlValue[]) {
+  const values = Array.from(parameters, toBoundValue);
+  if (!/\?\d/.test(sql)) return values;
+  return Object.fromEntries(values.map((value, index) => [index + 1, value]));
 }
 
 function toBoundValue(value: SqlValue, index: number): StoredValue | bigint {

@@ -29,7 +29,6 @@
   flex: none;
   max-height: calc(100% - 40px);
   place-items: center;
-  overflow: hidden;
   border-radius: 46px;
   background: var(--surface);
   box-shadow:
@@ -41,6 +40,7 @@
     width: 100%;
     height: 100%;
     border: 0;
+    clip-path: inset(0 round 46px);
   }
 }
 
