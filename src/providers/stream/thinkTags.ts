@@ -4,7 +4,7 @@ const OPENING_TAG = '<think>';
 const CLOSING_TAG = '</think>';
 
 /** `untagged` text is sent as content, but a closing tag can still show that it was reasoning. */
-type Section = 'start' | 'reasoning' | 'untagged' | 'before_answer' | 'answer';
+type Section = 'start' | 'before_reasoning' | 'reasoning' | 'untagged' | 'before_answer' | 'answer';
 
 export interface ThinkTagParser {
   parseContent: (text: string) => ChatStreamEvent[];
@@ -35,10 +35,11 @@ export function createThinkTagParser(): ThinkTagParser {
         if (token === OPENING_TAG) section = 'answer';
         isAtLineStart = token.endsWith('\n');
         return [{ type: 'content_delta', text: token }];
+      case 'before_reasoning':
       case 'before_answer':
         if (token.trim() === '') return [];
-        section = 'answer';
-        return [{ type: 'content_delta', text: token.trimStart() }];
+        section = section === 'before_reasoning' ? 'reasoning' : 'answer';
+        return parseToken(token.trimStart());
       case 'start':
       case 'answer':
         return [{ type: 'content_delta', text: token }];
@@ -59,7 +60,7 @@ export function createThinkTagParser(): ThinkTagParser {
       if (section === 'start') {
         const leadingText = heldText.trimStart();
         if (leadingText.startsWith(OPENING_TAG)) {
-          section = 'reasoning';
+          section = 'before_reasoning';
           heldText = leadingText.slice(OPENING_TAG.length);
         } else if (OPENING_TAG.startsWith(leadingText)) {
           return [];
