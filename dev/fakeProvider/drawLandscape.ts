@@ -101,7 +101,7 @@ function drawTree(
     const bottom = groundY + height * (0.12 - tier * 0.28);
     for (let x = Math.ceil(centerX - halfWidth); x < centerX + halfWidth; x++) {
       const top = bottom - height * (0.62 - tier * 0.08) * (1 - Math.abs(x - centerX) / halfWidth);
-      fillColumn(canvas, x, top, bottom, color, 1);
+      fillColumn(canvas, x, top, canvas.height, color, 1);
     }
   }
 }

@@ -1,7 +1,8 @@
 import { hasErrorCode, type JsonObject } from '../../core';
 
-/** Errors that reject these fields describe the feature without naming the field. */
+/** Errors that reject these fields can describe the feature without naming the field. */
 const FIELD_DESCRIPTIONS: Record<string, RegExp> = {
+  reasoning_effort: /reasoning.(effort|value)|not support (thinking|reasoning)/i,
   think: /\bthink(ing)?\b/i,
   includeThoughts: /include.?thoughts|thinking is not/i,
 };

@@ -78,6 +78,18 @@ test('turns reasoning off only for the requests with tools of a model that asks 
   ]);
 });
 
+test.each(['"tiny" does not support thinking', "invalid reasoning value: 'xhigh'"])(
+  'recognizes %j as a rejection of reasoning_effort',
+  async message => {
+    const { server, sendChat, chatModel } = await openTestProvider();
+    server.queueError({ status: 400, message });
+
+    const reply = await sendChat({ model: { ...chatModel, reasoningEffort: 'xhigh' } });
+
+    expect(reply.rejectedParameters).toEqual(['reasoning_effort']);
+  }
+);
+
 test('retries a field only once', async () => {
   const { server, sendChat } = await openTestProvider();
   server.queueError({ status: 400, message: "Set reasoning_effort to 'none'.", count: 5 });
