@@ -2,13 +2,14 @@ import X from 'lucide-react-native/icons/x';
 import { useCallback, useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, useTheme } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
 import { Text } from '../primitives/Text';
 import { Overlay, type OverlayProps } from './Overlay';
+import { SheetScrollView } from './SheetScrollView';
 
 interface BottomSheetProps extends OverlayProps {
   title: string;
@@ -123,9 +124,7 @@ function SheetContent({
         <IconButton icon={X} label={t('close')} size={20} onPress={onClose} />
       </View>
       {scrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.blocks}>
-          {children}
-        </ScrollView>
+        <SheetScrollView style={styles.blocks}>{children}</SheetScrollView>
       ) : (
         <View style={styles.body}>{children}</View>
       )}
