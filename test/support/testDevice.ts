@@ -1,1 +1,0 @@
-export { createPickedFile, type ScriptedFile as TestFile } from '../../dev/node/scriptedDevice';
