@@ -10,6 +10,7 @@ import { FirstRunScreen } from '../screens/providers/FirstRunScreen';
 import { ProviderEditorScreen } from '../screens/providers/ProviderEditorScreen';
 import { ProviderPickerScreen } from '../screens/providers/ProviderPickerScreen';
 import { ProvidersScreen } from '../screens/providers/ProvidersScreen';
+import { ToolServerEditorScreen } from '../screens/tools/ToolServerEditorScreen';
 import { ToolServersScreen } from '../screens/tools/ToolServersScreen';
 import { useNavigationTheme } from '../theme';
 import type { StackRoutes } from './routes';
@@ -35,6 +36,7 @@ export function RootNavigator({ isFirstRun }: { isFirstRun: boolean }) {
           <Stack.Screen name="ProviderEditor" component={ProviderEditorScreen} />
           <Stack.Screen name="ModelSettings" component={ModelSettingsScreen} />
           <Stack.Screen name="ToolServers" component={ToolServersScreen} />
+          <Stack.Screen name="ToolServerEditor" component={ToolServerEditorScreen} />
         </Stack.Navigator>
       </OverlayProvider>
     </NavigationContainer>
