@@ -26,6 +26,7 @@ export async function createServices(platform: Platform): Promise<Services> {
   // These writes fail on a full disk. The app must open then too, so that chats can be deleted.
   await Promise.allSettled([
     platform.fileSystem.deletePath(TEMPORARY_DIRECTORY),
+    platform.fileSystem.clearSystemCaches(),
     deleteOrphanedFiles(services),
     deleteUnusedChats(database),
     deleteExpiredRequests(database),

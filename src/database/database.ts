@@ -7,7 +7,7 @@ export interface SqlExecutor {
   execute: (sql: string, parameters?: readonly SqlValue[]) => Promise<number>;
   selectAll: <Row>(sql: string, parameters?: readonly SqlValue[]) => Promise<Row[]>;
   selectFirst: <Row>(sql: string, parameters?: readonly SqlValue[]) => Promise<Row | null>;
-  /** Returns the first column of a query that always has one row, such as `SELECT count(*)`. */
+  /** For a query with exactly one row and one column, such as `SELECT count(*)`. */
   selectValue: <Value extends SqlValue>(
     sql: string,
     parameters?: readonly SqlValue[]
