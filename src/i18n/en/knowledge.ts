@@ -43,6 +43,7 @@ export const knowledge = {
   documents: {
     enabled: 'Use in this folder’s chats',
     off: 'Off · chats don’t search these documents',
+    noneReady: 'No documents ready yet',
     readyCount_one: '{{count}} document ready',
     readyCount_other: '{{count}} documents ready',
     emptyTitle: 'Ask your own documents',
@@ -74,7 +75,7 @@ export const knowledge = {
       scan: 'may be a scan',
       duplicate: 'already here, skipped',
       skipped: 'skipped',
-      details: 'tap for options',
+      details: 'see details',
     },
     dismissNamed: 'Dismiss {{name}}',
     removeNamed: 'Remove {{name}}',
@@ -91,7 +92,7 @@ export const knowledge = {
   },
   password: {
     label: 'PDF password',
-    hint: 'The password isn’t saved. The text that Keyfold reads stays on this phone without it.',
+    hint: 'The password isn’t saved. Keyfold keeps the unlocked text on this phone.',
     unlock: 'Unlock',
   },
   encoding: {

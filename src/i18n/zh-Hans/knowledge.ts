@@ -43,6 +43,7 @@ export const knowledge: typeof english = {
   documents: {
     enabled: '用于此文件夹的对话',
     off: '已关闭 · 对话不会搜索这些文档',
+    noneReady: '还没有就绪的文档',
     readyCount_one: '{{count}} 份文档已就绪',
     readyCount_other: '{{count}} 份文档已就绪',
     emptyTitle: '向你的文档提问',
@@ -72,7 +73,7 @@ export const knowledge: typeof english = {
       scan: '可能是扫描件',
       duplicate: '已存在，已跳过',
       skipped: '已跳过',
-      details: '点按处理',
+      details: '查看详情',
     },
     dismissNamed: '忽略 {{name}}',
     removeNamed: '移除 {{name}}',

@@ -41,6 +41,10 @@ test('refuses UTF-16 without a byte order mark', async () => {
   });
 });
 
+test('drops a stray U+0000', async () => {
+  expect(await extractTextBytes(Buffer.from('Rent\0 is due.'))).toEqual(['Rent is due.']);
+});
+
 test('offers a readable sample in the right encoding', async () => {
   const samples = await listEncodingSamples(createMemoryFile(GB2312_BYTES));
 

@@ -5,6 +5,8 @@ import type { ExtractionOptions } from './extractionOptions';
 import { readAllSlices, readSlice, type SourceFile } from './sourceFile';
 
 const MAX_SECTION_LENGTH = 20_000;
+/** Binary data, and UTF-16 without a byte order mark, can be valid UTF-8 that is full of U+0000. */
+const MAX_NULL_SHARE = 0.01;
 
 /**
  * Decodes `file` slice by slice and splits it into sections, which depend only on the text and not
@@ -39,14 +41,17 @@ export function createSliceDecoder(leadingBytes: Uint8Array, encoding: string) {
   let isAfterCarriageReturn = false;
 
   return (slice: Uint8Array, isLastSlice: boolean): string => {
-    let text: string;
+    let decodedText: string;
     try {
-      text = decoder.decode(slice, { stream: !isLastSlice });
+      decodedText = decoder.decode(slice, { stream: !isLastSlice });
     } catch (error) {
       throw createError(getErrorMessage(error));
     }
-    // Binary data, and UTF-16 without a byte order mark, can be valid UTF-8.
-    if (text.includes('\0')) throw createError(`text decoded as ${encoding} contains U+0000`);
+    const text = decodedText.replaceAll('\0', '');
+    const nullCount = decodedText.length - text.length;
+    if (nullCount > Math.max(1, decodedText.length * MAX_NULL_SHARE)) {
+      throw createError(`${nullCount} of ${decodedText.length} characters are U+0000`);
+    }
 
     const isInsideLineEnding = isAfterCarriageReturn && text.startsWith('\n');
     isAfterCarriageReturn = text.endsWith('\r');

@@ -1,11 +1,10 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
-import { ReadableStream } from 'web-streams-polyfill';
 
 /** Installs the globals that PDF.js needs and Hermes lacks. Call it before PDF.js is evaluated. */
-export function installPdfGlobals(): void {
+export async function installPdfGlobals(): Promise<void> {
   const globals = globalThis as Record<string, unknown>;
   globals.TextDecoder ??= TextDecoder;
-  globals.ReadableStream ??= ReadableStream;
+  globals.ReadableStream ??= (await import('web-streams-polyfill')).ReadableStream;
   globals.structuredClone ??= cloneValue;
   globals.Iterator ??= { prototype: getIteratorPrototype() };
 }

@@ -1,6 +1,7 @@
 import { toUint8Array } from 'js-base64';
 
 import { AppError } from '../../core';
+import { installPdfGlobals } from './installPdfGlobals';
 
 /** Serves the character maps without which some Chinese PDFs appear to have no text. */
 class BundledCMapFactory {
@@ -14,8 +15,7 @@ class BundledCMapFactory {
 
 /** Returns a PDF.js loading task. PDF.js is large, so it is evaluated only on first use. */
 export async function openPdf(bytes: Uint8Array, password: string | undefined) {
-  const { installPdfGlobals } = await import('./installPdfGlobals');
-  installPdfGlobals();
+  await installPdfGlobals();
   const { getDocument, VerbosityLevel } = await import('unpdf/pdfjs');
   return getDocument({
     data: bytes,

@@ -2,7 +2,7 @@ import type { DocumentCitation } from '../../core';
 
 export const CONTEXT_PLACEHOLDER = '{{context}}';
 
-export const DEFAULT_TEMPLATE = `Answer from these passages:
+export const DEFAULT_TEMPLATE = `Use these passages:
 
 ${CONTEXT_PLACEHOLDER}
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Banner,
   Button,
   ErrorBanner,
   Footnote,
@@ -13,6 +14,7 @@ import {
   useSnackbar,
 } from '../../components';
 import type { ErrorCode, ErrorInfo } from '../../core';
+import { useTranslateError } from '../../i18n';
 import { retryDocument, type RetryInput } from '../../knowledge';
 import { useServices } from '../../state/hooks';
 import { useListDocumentEncodingsQuery } from '../../state/knowledgeApi';
@@ -27,19 +29,23 @@ const permanentErrorCodes: readonly ErrorCode[] = [
 /** Explains why a document failed, and asks for what a retry needs. */
 export function DocumentError({ documentId, error }: { documentId: string; error: ErrorInfo }) {
   const services = useServices();
+  const translateError = useTranslateError();
   const { showError } = useSnackbar();
   const needsPassword =
     error.code === 'pdf_password_required' || error.code === 'pdf_password_wrong';
   const needsEncoding = error.code === 'encoding_invalid';
-  const canRetry = !needsPassword && !needsEncoding && !permanentErrorCodes.includes(error.code);
 
   function startRetry(input?: RetryInput) {
     retryDocument(services, documentId, input).catch(showError);
   }
 
+  if (!needsPassword && !needsEncoding) {
+    const canRetry = !permanentErrorCodes.includes(error.code);
+    return <ErrorBanner error={error} onRetry={canRetry ? () => startRetry() : undefined} />;
+  }
   return (
     <>
-      <ErrorBanner error={error} onRetry={canRetry ? () => startRetry() : undefined} />
+      <Banner tone="warning" {...translateError(error)} />
       {needsPassword && <PasswordForm onSubmit={password => startRetry({ password })} />}
       {needsEncoding && (
         <EncodingOptions documentId={documentId} onSelect={encoding => startRetry({ encoding })} />

@@ -10,7 +10,6 @@ import {
   QueryStatus,
   ScreenFooter,
   SectionHeader,
-  SwitchRow,
   useListContentStyle,
   useSnackbar,
   type Action,
@@ -24,14 +23,13 @@ import {
 } from '../../knowledge';
 import { useServices } from '../../state/hooks';
 import { useListDocumentsQuery } from '../../state/knowledgeApi';
-import { joinCaption } from '../../text';
 import { createStyles } from '../../theme';
 import { AddDocumentsButton } from './AddDocumentsButton';
 import { DestinationNote } from './DestinationNote';
 import { DocumentRow, SkippedFileRow } from './DocumentRow';
 import { DocumentSheet } from './DocumentSheet';
+import { EnabledSwitch } from './EnabledSwitch';
 import { IndexBanner } from './IndexBanner';
-import { useSaveSettings } from './useSaveSettings';
 
 interface DocumentsTabProps {
   overview: KnowledgeOverview;
@@ -55,13 +53,12 @@ export function DocumentsTab({
   skippedFiles,
   onChangeSkippedFiles,
 }: DocumentsTabProps) {
-  const { folderId, enabled } = overview.knowledgeBase;
+  const { folderId } = overview.knowledgeBase;
   const { t } = useTranslation(['knowledge', 'common']);
   const styles = useStyles();
   const contentStyle = useListContentStyle();
   const services = useServices();
   const { showError } = useSnackbar();
-  const saveSettings = useSaveSettings(folderId);
   const documentsQuery = useListDocumentsQuery(folderId);
   const [openDocumentId, setOpenDocumentId] = useState<string | null>(null);
   const documents = documentsQuery.data;
@@ -69,14 +66,6 @@ export function DocumentsTab({
 
   const readyDocuments = documents.filter(document => document.state === 'ready');
   const otherDocuments = documents.filter(document => document.state !== 'ready');
-  const readyChunkCount = readyDocuments.reduce(
-    (sum, { chunkCount }) => sum + (chunkCount ?? 0),
-    0
-  );
-  const summary = joinCaption([
-    t('documents.readyCount', { count: readyDocuments.length }),
-    t('passageCount', { count: readyChunkCount }),
-  ]);
   const isRebuilding = otherDocuments.some(document => document.awaitsRebuild);
   const cancelAction: Action = {
     label: t('common:cancel'),
@@ -121,15 +110,7 @@ export function DocumentsTab({
         ListHeaderComponent={
           <View style={styles.header}>
             <IndexBanner overview={overview} onChooseModel={onChooseModel} />
-            <ListGroup>
-              <SwitchRow
-                title={t('documents.enabled')}
-                subtitle={enabled ? summary : t('documents.off')}
-                numberOfLines={2}
-                value={enabled}
-                onValueChange={isEnabled => saveSettings({ enabled: isEnabled })}
-              />
-            </ListGroup>
+            <EnabledSwitch knowledgeBase={overview.knowledgeBase} readyDocuments={readyDocuments} />
             <DestinationNote overview={overview} />
           </View>
         }

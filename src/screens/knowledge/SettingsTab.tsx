@@ -31,6 +31,7 @@ export function SettingsTab({ overview, onChooseModel, onOpenSearch }: SettingsT
             <ListItem
               title={t('settings.embeddingModel')}
               value={embedModel?.displayName ?? t('common:notSet')}
+              numberOfLines={2}
               chevron
               onPress={onChooseModel}
             />

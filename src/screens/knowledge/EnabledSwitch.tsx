@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup, SwitchRow } from '../../components';
+import type { KnowledgeBase, KnowledgeDocument } from '../../core';
+import { joinCaption } from '../../text';
+import { useSaveSettings } from './useSaveSettings';
+
+interface EnabledSwitchProps {
+  knowledgeBase: KnowledgeBase;
+  readyDocuments: readonly KnowledgeDocument[];
+}
+
+export function EnabledSwitch({ knowledgeBase, readyDocuments }: EnabledSwitchProps) {
+  const { t } = useTranslation('knowledge');
+  const saveSettings = useSaveSettings(knowledgeBase.folderId);
+
+  function getSubtitle() {
+    if (!knowledgeBase.enabled) return t('documents.off');
+    if (readyDocuments.length === 0) return t('documents.noneReady');
+    const totalChunkCount = readyDocuments.reduce(
+      (sum, { chunkCount }) => sum + (chunkCount ?? 0),
+      0
+    );
+    return joinCaption([
+      t('documents.readyCount', { count: readyDocuments.length }),
+      t('passageCount', { count: totalChunkCount }),
+    ]);
+  }
+
+  return (
+    <ListGroup>
+      <SwitchRow
+        title={t('documents.enabled')}
+        subtitle={getSubtitle()}
+        numberOfLines={2}
+        value={knowledgeBase.enabled}
+        onValueChange={enabled => saveSettings({ enabled })}
+      />
+    </ListGroup>
+  );
+}
