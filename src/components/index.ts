@@ -23,7 +23,7 @@ export { TextArea } from './fields/TextArea';
 export { TextField } from './fields/TextField';
 export { TextInput } from './fields/TextInput';
 export { TextPreviewRow } from './fields/TextPreviewRow';
-export { AppBar, ChatAppBar, RootAppBar } from './layout/AppBar';
+export { AppBar, AppBarAddButton, ChatAppBar, RootAppBar } from './layout/AppBar';
 export {
   FormFlatList,
   FormScrollView,
@@ -47,7 +47,6 @@ export { OverlayProvider, type OverlayProps } from './overlays/Overlay';
 export { TextEditorSheet } from './overlays/TextEditorSheet';
 export { TextPromptDialog } from './overlays/TextPromptDialog';
 export { AppLogo } from './primitives/AppLogo';
-export { FadeInView } from './primitives/FadeInView';
 export { HapticsContext } from './primitives/haptics';
 export { Icon, type IconComponent } from './primitives/Icon';
 export { Text } from './primitives/Text';

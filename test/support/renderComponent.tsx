@@ -31,6 +31,8 @@ function ComponentProviders({ children }: { children: ReactNode }) {
 
 /** Renders a shared component, without the store, the services or navigation. */
 export function renderComponent(element: ReactElement) {
+  // The sheet and the snackbar update from their libraries' timers, outside any `act` scope.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   render(element, { wrapper: ComponentProviders });
   return { user: userEvent.setup() };
 }

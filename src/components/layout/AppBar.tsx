@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View, type ViewProps } from 'react-native';
 
 import { createStyles, LARGE_FONT_SCALE } from '../../theme';
+import { Button } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
 import { Icon } from '../primitives/Icon';
 import { MaxFontScaleContext, Text, type TextProps } from '../primitives/Text';
@@ -95,6 +97,22 @@ export function ChatAppBar({
   );
 }
 
+/** The last button in the bar of a list screen. */
+export function AppBarAddButton({ onPress }: { onPress: () => void }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Button
+      label={t('add')}
+      icon={Plus}
+      variant="tonal"
+      compact
+      onPress={onPress}
+      style={styles.addButton}
+    />
+  );
+}
+
 function Bar({ style, children }: ViewProps) {
   const styles = useStyles();
   return (
@@ -137,6 +155,7 @@ const useStyles = createStyles(({ colors, opacity, sizes, spacing }) => ({
     marginRight: spacing.space4,
   },
   pressed: { opacity: opacity.pressed },
+  addButton: { marginRight: spacing.space12 },
   subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.space4 },
   subtitle: { flexShrink: 1 },
 }));

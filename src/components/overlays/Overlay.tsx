@@ -99,6 +99,6 @@ export function Overlay({ visible, onClose, children }: OverlayProps & { childre
 }
 
 const styles = StyleSheet.create({
-  layer: { flex: 1, overflow: 'hidden' },
+  layer: { flex: 1 },
   inactive: { pointerEvents: 'none' },
 });

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   AppBar,
-  Button,
+  AppBarAddButton,
   EmptyState,
   Footnote,
   ListGroup,
@@ -27,14 +27,14 @@ import { providerGroups } from './providerGroups';
 import { useProviderTests } from './useProviderTests';
 
 export function ProvidersScreen({ navigation }: ScreenProps<'Providers'>) {
-  const { t } = useTranslation(['providers', 'common']);
+  const { t } = useTranslation('providers');
   const query = useListProvidersQuery();
   const openPicker = () => navigation.navigate('ProviderPicker');
 
   return (
     <Screen>
       <AppBar title={t('title')}>
-        <Button label={t('common:add')} icon={Plus} variant="tonal" compact onPress={openPicker} />
+        <AppBarAddButton onPress={openPicker} />
       </AppBar>
       <QueryView query={query}>
         {providers => (
@@ -116,6 +116,7 @@ function ProviderRow({ provider, isTesting }: { provider: ProviderSummary; isTes
     <ListItem
       leading={<MonogramTile name={name} />}
       title={name}
+      numberOfLines={2}
       subtitle={modelCount > 0 ? t('list.modelCount', { count: modelCount }) : t('models.empty')}
       trailing={<StatusIndicator status={status} label={statusLabel} />}
       chevron
