@@ -3,7 +3,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { ChatDetails } from '../../chat';
+import { isDraftEmpty, type ChatDetails } from '../../chat';
 import {
   AppLogo,
   EmptyState,
@@ -14,14 +14,13 @@ import {
   ScreenScrollView,
   Text,
 } from '../../components';
-import { changeDraft } from '../../state/draftsSlice';
-import { useAppDispatch } from '../../state/hooks';
 import { useGetRetrievalStatusQuery } from '../../state/knowledgeApi';
+import { useDraft } from './composer/useDraft';
 import { useToolServerNames } from './useToolServerNames';
 
 export function EmptyChat({ chat, model, provider, folderName }: ChatDetails) {
   const { t } = useTranslation('chat');
-  const dispatch = useAppDispatch();
+  const { draft, updateDraft } = useDraft(chat);
   const toolServerNames = useToolServerNames();
   const status = useGetRetrievalStatusQuery(chat.folderId).data;
   if (!model || !provider || !status) return <ScreenScrollView />;
@@ -51,21 +50,23 @@ export function EmptyChat({ chat, model, provider, folderName }: ChatDetails) {
           {t(provider.keyRef ? 'empty.destinationsWithKey' : 'empty.destinations', { names })}
         </Footnote>
       </EmptyState>
-      <ListGroup>
-        {prompts.map(text => (
-          <ListItem
-            key={text}
-            title={
-              <Text variant="bodySmall" color="textSecondary">
-                {text}
-              </Text>
-            }
-            numberOfLines={2}
-            trailing={<Icon icon={ArrowUpLeft} size={16} color="textTertiary" />}
-            onPress={() => dispatch(changeDraft({ chatId: chat.id, changes: { text } }))}
-          />
-        ))}
-      </ListGroup>
+      {isDraftEmpty(draft) && (
+        <ListGroup>
+          {prompts.map(text => (
+            <ListItem
+              key={text}
+              title={
+                <Text variant="bodySmall" color="textSecondary">
+                  {text}
+                </Text>
+              }
+              numberOfLines={2}
+              trailing={<Icon icon={ArrowUpLeft} size={16} color="textTertiary" />}
+              onPress={() => updateDraft({ text })}
+            />
+          ))}
+        </ListGroup>
+      )}
     </ScreenScrollView>
   );
 }

@@ -30,8 +30,7 @@ export function UsageLine({ group }: { group: MessageGroup }) {
       tokensIn: estimateMark + formatNumber(sumField('tokensIn')),
       tokensOut: estimateMark + formatNumber(sumField('tokensOut')),
     }),
-    messages.some(({ costUsd }) => costUsd !== null) &&
-      estimateMark + formatCost(sumField('costUsd')),
+    messages.some(({ costUsd }) => costUsd !== null) && formatCost(sumField('costUsd')),
     formatDuration(sumField('durationMs')),
   ];
   return (
