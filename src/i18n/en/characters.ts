@@ -92,7 +92,7 @@ export const characters = {
   },
   lorebook: {
     title: 'Lorebook',
-    subtitle: 'An entry is sent when the chat mentions one of its keywords.',
+    subtitle: 'Entries are sent when their keywords come up.',
     entryCount_one: '{{count, number}} entry',
     entryCount_other: '{{count, number}} entries',
     search: 'Search entries',
@@ -116,7 +116,7 @@ export const characters = {
     keysPlaceholder: 'Separated by commas',
     keysRequired: 'Add a keyword, or turn on “Always sent”.',
     unsupportedKey: 'The pattern {{key}} is invalid or too complex, so it never matches.',
-    secondaryKeys: 'Only together with one of',
+    secondaryKeys: 'Also needs one of these keywords',
     content: 'Text',
     contentPlaceholder: 'What the model should know',
     matching: 'Matching',

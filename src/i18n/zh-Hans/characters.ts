@@ -118,7 +118,7 @@ export const characters: typeof english = {
     keysPlaceholder: '用逗号分隔',
     keysRequired: '请添加关键词，或打开“始终发送”。',
     unsupportedKey: '正则表达式 {{key}} 无效或过于复杂，不会匹配任何内容。',
-    secondaryKeys: '还须出现其中之一',
+    secondaryKeys: '还须出现以下关键词之一',
     content: '内容',
     contentPlaceholder: '模型应当知道的事',
     matching: '匹配',
