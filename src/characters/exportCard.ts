@@ -2,11 +2,13 @@ import { createTemporaryPath } from '../core';
 import type { FileStorage } from '../database';
 import { convertJpegToPng, encodePng, getImageMimeType } from '../imageFiles';
 import type { FileSystem, ShareSheet } from '../platform';
+import { truncateText } from '../text';
 import { buildCard, embedCard } from './card/buildCard';
 import { getCharacter, originalCardTable } from './characterTable';
 
 const mimeTypes = { png: 'image/png', json: 'application/json' };
 
+const MAX_FILE_NAME_LENGTH = 60;
 const BLANK_IMAGE_SIZE = 256;
 const BLANK_IMAGE_RGBA = [0x15, 0x30, 0x3f, 0xff];
 
@@ -57,5 +59,5 @@ function createBlankPng(): Uint8Array {
 
 function createFileName(name: string, format: CardFileFormat): string {
   const safeName = name.replace(/[\s\\/:*?"<>|.]+/g, ' ');
-  return `${[...safeName].slice(0, 60).join('').trim() || 'character'}.${format}`;
+  return `${truncateText(safeName, MAX_FILE_NAME_LENGTH).trim() || 'character'}.${format}`;
 }

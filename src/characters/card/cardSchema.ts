@@ -1,7 +1,11 @@
 import { z } from 'zod';
 
 import { isJsonObject } from '../../core';
+import { truncateText } from '../../text';
 import { splitCommaList } from '../commaList';
+
+/** Every `{{char}}` repeats the name, so an unbounded one would multiply the size of each text. */
+const MAX_NAME_LENGTH = 200;
 
 // Card editors write missing, null and oddly typed fields, so no schema here rejects a value: each
 // converts what it can and otherwise gives its default.
@@ -13,6 +17,8 @@ const textArray = z
   .transform(items => items.filter(item => item.trim() !== ''));
 
 const text = z.union([scalarText, textArray.transform(lines => lines.join('\n'))]).catch('');
+
+const name = text.transform(value => truncateText(value.trim(), MAX_NAME_LENGTH));
 
 const commaList = z.union([textArray, scalarText.transform(splitCommaList)]);
 
@@ -67,8 +73,8 @@ const lorebookSchema = z.looseObject({
 
 /** The properties of a card's `data` that Keyfold uses. */
 export const cardDataSchema = z.object({
-  name: text,
-  nickname: text,
+  name,
+  nickname: name,
   description: text,
   personality: text,
   scenario: text,

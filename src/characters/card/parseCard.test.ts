@@ -95,6 +95,10 @@ test.each([
   expect(parseFields(data)).toMatchObject(expectedFields);
 });
 
+test('truncates a name to 200 characters', () => {
+  expect(parseFields({ name: 'a'.repeat(201) })?.name).toHaveLength(200);
+});
+
 test('completes a lorebook entry that has only content', () => {
   expect(parseEntries([{ content: 'Skarra' }, null])).toEqual([
     { content: 'Skarra', keys: [], enabled: true, insertion_order: 0, extensions: {} },

@@ -25,8 +25,8 @@ export function parseCard(card: unknown): ParsedCard | null {
   if (data.assets.some(asset => asset.uri !== DEFAULT_ASSET_URI)) warnings.push('assets_ignored');
 
   const fields: CharacterFields = {
-    name: data.name.trim(),
-    nickname: data.nickname.trim(),
+    name: data.name,
+    nickname: data.nickname,
     description: data.description,
     personality: data.personality,
     scenario: data.scenario,

@@ -16,10 +16,6 @@ export interface MacroContext {
   turnSeed?: string;
 }
 
-export function getMacroName(character: MacroContext['character']): string {
-  return character.nickname || character.name;
-}
-
 /** Replaces the macros of the version 2 and 3 card specifications, and leaves unknown ones. */
 export function replaceMacros(text: string, context: MacroContext): string {
   let macroIndex = 0;
@@ -46,7 +42,7 @@ export function replaceMacros(text: string, context: MacroContext): string {
 
 export function replaceNameMacros(text: string, { character, userName }: MacroContext): string {
   return text.replace(nameMacroPattern, macro =>
-    /user/i.test(macro) ? userName : getMacroName(character)
+    /user/i.test(macro) ? userName : character.nickname || character.name
   );
 }
 

@@ -58,7 +58,7 @@ export const characters = {
     creatorNotes: { label: 'Creator notes', placeholder: 'Never sent to the model' },
     mesExample: {
       label: 'Example dialogue',
-      hint: 'Begin each exchange with <START>, and each line with {{userMacro}}: or {{charMacro}}:. Examples are sent while the chat leaves room for them.',
+      hint: 'Begin each exchange with <START>, and put {{userMacro}}: or {{charMacro}}: before each line. Examples are sent while the chat leaves room for them.',
     },
     systemPrompt: {
       label: 'System prompt',
