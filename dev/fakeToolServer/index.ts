@@ -4,3 +4,4 @@ export {
   type FakeToolServer,
   type FakeToolServerOptions,
 } from './startFakeToolServer';
+export { generateTools } from './generateTools';
