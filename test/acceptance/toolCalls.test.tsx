@@ -2,16 +2,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { z } from 'zod';
 
 import { createTextResult, type FakeTool } from '../../dev/fakeToolServer';
-import { renderApp, type RenderedApp } from '../renderApp';
+import { renderApp } from '../renderApp';
 import { seedChat } from '../support/seedChat';
 import { seedProvider } from '../support/seedProvider';
 import { seedToolServer } from '../support/seedToolServer';
+import { pressButton } from '../support/userActions';
 
 const toolCall = { name: 'send_mail', arguments: { to: 'maren@example.com' } };
-
-async function pressButton({ user }: RenderedApp, name: string | RegExp) {
-  await user.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 /** Opens a chat in which the model has asked for `toolCalls` and no decision has been made. */
 async function renderPendingApproval({
@@ -40,8 +37,8 @@ async function renderPendingApproval({
     },
   });
   app.seeded.providerServer.queueReply({ toolCalls });
-  await pressButton(app, /Test chat/);
-  await pressButton(app, 'Send');
+  await pressButton(app.user, /Test chat/);
+  await pressButton(app.user, 'Send');
   await waitFor(() =>
     expect(screen.getAllByText('Needs your approval')).toHaveLength(toolCalls.length)
   );
@@ -54,7 +51,7 @@ test('acceptance check 6: after Deny the model receives "User denied" and the tu
   expect(screen.getByText(/"to": "maren@example.com"/)).toBeOnTheScreen();
   providerServer.queueReply({ content: 'I did not send it.' });
 
-  await pressButton(app, 'Deny');
+  await pressButton(app.user, 'Deny');
 
   expect(await screen.findByText('I did not send it.')).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: 'Regenerate' })).toBeOnTheScreen();
@@ -67,10 +64,10 @@ test('acceptance check 6: after Deny the model receives "User denied" and the tu
 test('shows the result of an allowed call in its expanded row', async () => {
   const { app, providerServer } = await renderPendingApproval();
   providerServer.queueReply({ content: 'All done.' });
-  await pressButton(app, 'Allow');
+  await pressButton(app.user, 'Allow');
   await screen.findByText('All done.');
 
-  await pressButton(app, /send_mail/);
+  await pressButton(app.user, /send_mail/);
 
   expect(await screen.findByText('Mail sent')).toBeOnTheScreen();
 });
@@ -95,8 +92,7 @@ test('does not approve a second call with the second half of a double tap', asyn
   providerServer.queueReply({ content: 'All done.' });
 
   for (const button of screen.getAllByRole('button', { name: 'Allow' })) fireEvent.press(button);
-  await screen.findByText('Needs your approval');
-  await pressButton(app, 'Deny');
+  await app.user.press(await screen.findByRole('button', { name: 'Deny', disabled: false }));
 
   await screen.findByText('All done.');
   expect(toolServer.calls).toEqual([{ name: 'send_mail', input: { to: 'maren@example.com' } }]);
@@ -107,7 +103,7 @@ test('runs the next call without asking after Always allow', async () => {
   providerServer.queueReply({ toolCalls: [toolCall] });
   providerServer.queueReply({ content: 'All done.' });
 
-  await pressButton(app, 'Always allow');
+  await pressButton(app.user, 'Always allow');
 
   await screen.findByText('All done.');
   expect(toolServer.calls).toHaveLength(2);
@@ -117,9 +113,9 @@ test('does not run a call again when the reply after it is retried', async () =>
   const { app, providerServer, toolServer } = await renderPendingApproval();
   providerServer.queueError({ status: 429 });
   providerServer.queueReply({ content: 'All done.' });
-  await pressButton(app, 'Allow');
+  await pressButton(app.user, 'Allow');
 
-  await pressButton(app, 'Retry');
+  await pressButton(app.user, 'Retry');
 
   await screen.findByText('All done.');
   expect(toolServer.calls).toHaveLength(1);
@@ -128,10 +124,10 @@ test('does not run a call again when the reply after it is retried', async () =>
 test('continues a turn that was killed while it awaited approval', async () => {
   const { app, providerServer, toolServer } = await renderPendingApproval();
   providerServer.queueReply({ content: 'All done.' });
-  const relaunchedApp = await app.relaunch();
-  await pressButton(relaunchedApp, /Test chat/);
+  const { user } = await app.relaunch();
+  await pressButton(user, /Test chat/);
 
-  await pressButton(relaunchedApp, 'Allow');
+  await pressButton(user, 'Allow');
 
   await screen.findByText('All done.');
   expect(toolServer.calls).toHaveLength(1);
@@ -139,10 +135,11 @@ test('continues a turn that was killed while it awaited approval', async () => {
 
 test('does not offer a call again that was running when the app was killed', async () => {
   const { app, toolServer } = await renderPendingApproval({ runTool: () => new Promise(() => {}) });
-  await pressButton(app, 'Allow');
+  await pressButton(app.user, 'Allow');
   await waitFor(() => expect(toolServer.calls).toHaveLength(1));
 
-  await pressButton(await app.relaunch(), /Test chat/);
+  const { user } = await app.relaunch();
+  await pressButton(user, /Test chat/);
 
   expect(await screen.findByText('Interrupted')).toBeOnTheScreen();
   expect(screen.queryByText('Needs your approval')).toBeNull();

@@ -6,12 +6,13 @@ import type { TestServices } from '../support/createTestServices';
 import { seedProvider } from '../support/seedProvider';
 import { seedToolServer, startTestToolServer } from '../support/seedToolServer';
 import { startLoopbackServer } from '../support/startLoopbackServer';
+import { fillField, openTab } from '../support/userActions';
 
 async function openToolServers<Seeded>(seed: (services: TestServices) => Promise<Seeded>) {
   const app = await renderApp({
     seed: services => seedProvider(services).then(() => seed(services)),
   });
-  await app.user.press(await screen.findByText('Settings'));
+  await openTab(app.user, 'Settings');
   await app.user.press(await screen.findByText('Tool servers'));
   return app;
 }
@@ -26,12 +27,12 @@ async function openCalendarEditor() {
 test('lists the tools of a new server once its refused auth header is corrected', async () => {
   const { user, seeded: server } = await openToolServers(() => startTestToolServer());
   await user.press(await screen.findByText('Add a tool server'));
-  await user.paste(await screen.findByLabelText('Name'), 'Calendar');
-  await user.paste(screen.getByLabelText('URL'), server.url);
+  await fillField(user, 'Name', 'Calendar');
+  await fillField(user, 'URL', server.url);
   await user.press(screen.getByText('Connect'));
   await screen.findByText('Access refused');
 
-  await user.paste(screen.getByLabelText('Auth header (optional)'), server.authValue);
+  await fillField(user, 'Auth header (optional)', server.authValue);
   await user.press(await screen.findByText('Connect'));
 
   expect(await screen.findByText('Found 6 tools')).toBeOnTheScreen();
@@ -55,7 +56,7 @@ test('stores the switches of a tool at once', async () => {
 test('does not send the saved auth header to a new origin unless the user keeps it', async () => {
   const otherServer = await startLoopbackServer(response => response.writeHead(401).end());
   const { user } = await openCalendarEditor();
-  await user.paste(screen.getByLabelText('URL'), `${otherServer.origin}/mcp`);
+  await fillField(user, 'URL', `${otherServer.origin}/mcp`);
 
   await user.press(await screen.findByText('Connect'));
   await user.press(await screen.findByText('Continue'));
