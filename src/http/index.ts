@@ -6,9 +6,8 @@ export {
   parseKeyInput,
 } from './input/credentialInput';
 export { parseBaseUrlInput, parseUrlInput } from './input/urlInput';
-export { isHtmlResponse, isSuccessStatus, parseJsonBody } from './response';
+export { hasMediaType, isHtmlResponse, isSuccessStatus, parseJsonBody } from './response';
 export { replaceSecrets, requireSecret, type StoreSecret } from './storedSecrets';
-export { countUtf8Bytes } from './transport/countUtf8Bytes';
 export { createXhrTransport } from './transport/xhrTransport';
 export type * from './types';
 export {

@@ -29,6 +29,6 @@ export function parseJsonBody(response: TextResponse): unknown {
   );
 }
 
-function hasMediaType({ headers }: ResponseHead, mediaType: string): boolean {
+export function hasMediaType({ headers }: ResponseHead, mediaType: string): boolean {
   return headers['content-type']?.split(';')[0]?.trim().toLowerCase() === mediaType;
 }

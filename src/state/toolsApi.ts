@@ -29,7 +29,6 @@ const toolsApi = queriesApi.injectEndpoints({
   endpoints: build => ({
     deleteToolServer: build.mutation<void, string>({
       queryFn: createQueryFn(deleteToolServer),
-      invalidatesTags: ['ToolServer'],
     }),
     setToolsEnabled: build.mutation<
       void,

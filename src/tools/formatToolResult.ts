@@ -1,7 +1,15 @@
-import type { ToolResultItem, ToolRun } from '../core';
+import type { ErrorCode, ToolResultItem, ToolRun } from '../core';
 
 export const MAX_RESULT_LENGTH = 50_000;
 export const ITEM_SEPARATOR = '\n\n';
+
+const LOST_RESULT_CODES: ErrorCode[] = [
+  'connection_lost',
+  'response_too_large',
+  'tool_server_http_error',
+  'tool_server_invalid_response',
+  'tool_server_timeout',
+];
 
 /** Returns the content of the tool message that the model receives for `run`. */
 export function formatToolResult(run: ToolRun): string {
@@ -14,11 +22,10 @@ export function formatToolResult(run: ToolRun): string {
     : message;
 }
 
-/** Whether the call may have reached the server, although no response arrived. */
+/** Whether the call may have reached the tool, although no result arrived. */
 export function isOutcomeUnknown({ status, error }: ToolRun): boolean {
-  return (
-    ['running', 'interrupted', 'timed_out'].includes(status) || error?.code === 'connection_lost'
-  );
+  if (status === 'running' || status === 'interrupted') return true;
+  return error !== null && LOST_RESULT_CODES.includes(error.code);
 }
 
 export function formatResultItem(item: ToolResultItem): string {

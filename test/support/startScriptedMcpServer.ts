@@ -43,7 +43,7 @@ export async function startScriptedMcpServer(script: McpScript) {
         .end(JSON.stringify({ jsonrpc: '2.0', id, ...message }));
     return handleExchange({
       request,
-      response,
+      response: response.setHeader('content-type', 'text/event-stream'),
       id,
       params,
       sendResult: result => sendMessage(200, { result }),

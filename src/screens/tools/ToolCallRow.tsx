@@ -11,6 +11,7 @@ import { ActivityRow, Icon, Text } from '../../components';
 import type { ToolRun, ToolRunStatus } from '../../core';
 import { useFormatters } from '../../i18n';
 import { useToolProgress } from '../../state/toolsApi';
+import { useIsLargeText } from '../../theme';
 import { ToolRunDetails } from './ToolRunDetails';
 
 const statusIcons: Partial<Record<ToolRunStatus, ComponentProps<typeof Icon>>> = {
@@ -36,6 +37,7 @@ export function ToolCallRow({ run, imagePaths }: ToolCallRowProps) {
   const statusIcon = statusIcons[run.status];
   const statusLabel = t(`run.status.${run.status}`);
   const isFinished = run.status === 'finished';
+  const isIconOnly = useIsLargeText() && statusIcon !== undefined;
 
   function getDetail(): string {
     if (isFinished) return formatDuration(run.durationMs ?? 0);
@@ -57,10 +59,14 @@ export function ToolCallRow({ run, imagePaths }: ToolCallRowProps) {
       }
       trailing={
         statusIcon && (
-          <Icon {...statusIcon} size={14} label={isFinished ? statusLabel : undefined} />
+          <Icon
+            {...statusIcon}
+            size={14}
+            label={isFinished || isIconOnly ? statusLabel : undefined}
+          />
         )
       }
-      detail={getDetail()}
+      detail={isIconOnly ? undefined : getDetail()}
     >
       <ToolRunDetails run={run} imagePaths={imagePaths} progressMessage={progress?.message} />
     </ActivityRow>

@@ -49,12 +49,14 @@ export const ToolRow = memo(function ToolRow({
             aria-expanded={isExpanded}
             onPress={() => setIsExpanded(!isExpanded)}
             control={
-              <Switch
-                accessibilityLabel={t('toolList.autoApproveTool', { name: tool.name })}
-                value={tool.autoApprove}
-                disabled={!tool.enabled}
-                onValueChange={autoApprove => onAutoApproveChange(tool.id, autoApprove)}
-              />
+              tool.enabled && (
+                <Switch
+                  accessibilityLabel={t('toolList.autoApproveTool', { name: tool.name })}
+                  value={tool.autoApprove}
+
+                  onValueChange={autoApprove => onAutoApproveChange(tool.id, autoApprove)}
+                />
+              )
             }
           />
         </View>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   AppBar,
-  Button,
+  AppBarAddButton,
   EmptyState,
   Footnote,
   ListGroup,
@@ -21,14 +21,14 @@ import { ToolServerFailureBanner } from './ToolServerFailureBanner';
 import { ToolServerRow } from './ToolServerRow';
 
 export function ToolServersScreen({ navigation }: ScreenProps<'ToolServers'>) {
-  const { t } = useTranslation(['tools', 'common']);
+  const { t } = useTranslation('tools');
   const serversQuery = useListToolServersQuery();
   const addServer = () => navigation.navigate('ToolServerEditor', {});
 
   return (
     <Screen>
       <AppBar title={t('list.title')}>
-        <Button label={t('common:add')} icon={Plus} variant="tonal" compact onPress={addServer} />
+        <AppBarAddButton onPress={addServer} />
       </AppBar>
       <QueryView query={serversQuery}>
         {servers => (

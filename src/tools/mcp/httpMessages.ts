@@ -1,5 +1,5 @@
 import { AppError, hasErrorCode, sleep, type JsonObject } from '../../core';
-import { isSuccessStatus, type StreamRequest } from '../../http';
+import { hasMediaType, isSuccessStatus, type StreamRequest, type StreamResponse } from '../../http';
 import type { HttpHeaders } from '../../platform';
 import {
   createPostFields,
@@ -20,6 +20,10 @@ export interface PostOptions {
   /** Receives the requests and notifications that precede the response. */
   onMessage?: (message: JsonRpcMessage) => void;
   onSessionId?: (sessionId: string) => void;
+}
+
+export function isEventStream(response: StreamResponse): boolean {
+  return response.isStreamed && hasMediaType(response, 'text/event-stream');
 }
 
 /** Sends a message that gets no JSON-RPC response in the HTTP response. */
@@ -83,7 +87,7 @@ export async function postRequest(
   }
 
   const postResponse = await readStream(post);
-  if (postResponse && !postResponse.isStreamed) {
+  if (postResponse && !isEventStream(postResponse)) {
     if (isSuccessStatus(postResponse.status)) receiveMessages(postResponse.text);
     if (!received.response) throw createHttpRejection(endpoint, postResponse);
   }
@@ -97,7 +101,7 @@ export async function postRequest(
       headers: { ...headers, 'last-event-id': received.lastEventId },
     });
     // This is not reported as a rejection, because the server has accepted the request itself.
-    if (getResponse && !getResponse.isStreamed) break;
+    if (getResponse && !isEventStream(getResponse)) break;
   }
 
   if (!received.response) {

@@ -173,9 +173,13 @@ describe('detection', () => {
     await expect(client.connect()).rejects.toMatchObject({ code: 'tool_server_sign_in_required' });
   });
 
-  test.each([200, 404])('reports a web page with status %d as not a tool server', async status => {
+  test.each([
+    [200, 'text/html'],
+    [404, 'text/html'],
+    [200, 'text/plain'],
+  ])('reports a %d %s page as not a tool server', async (status, contentType) => {
     const server = await startLoopbackServer(response =>
-      response.writeHead(status, { 'content-type': 'text/html' }).end('<html></html>')
+      response.writeHead(status, { 'content-type': contentType }).end('Welcome')
     );
 
     await expect(createClient(server.origin).connect()).rejects.toMatchObject({

@@ -1,5 +1,5 @@
 import { AppError, createCancellationError, createEmitter, throwIfCancelled } from '../../core';
-import { postMessage } from './httpMessages';
+import { isEventStream, postMessage } from './httpMessages';
 import { isResponseTo, parseMessages, type JsonRpcMessage, type JsonRpcRequest } from './jsonRpc';
 import {
   createCancelledNotification,
@@ -56,7 +56,7 @@ function openMessageStream(endpoint: McpEndpoint) {
         else parseMessages(data).forEach(messages.emit);
       },
     });
-    if (!response.isStreamed) throw createHttpRejection(endpoint, response);
+    if (!isEventStream(response)) throw createHttpRejection(endpoint, response);
     throw new AppError('connection_lost', 'the event stream has ended');
   }
 

@@ -9,7 +9,7 @@ export const toolErrors: ErrorTexts<ToolErrorCode> = {
   tool_server_sign_in_required: {
     title: 'Sign-in not supported',
     description:
-      'This server asks you to sign in with OAuth, which Keyfold doesn’t support. If it offers access tokens, enter one as the auth header.',
+      'This server asks you to sign in with OAuth, which Keyfold doesn’t support. If it offers access tokens, enter a valid one as the auth header.',
   },
   tool_server_not_mcp: {
     title: 'Not a tool server',

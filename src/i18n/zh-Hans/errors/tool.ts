@@ -9,7 +9,7 @@ export const toolErrors: ErrorTexts<ToolErrorCode> = {
   tool_server_sign_in_required: {
     title: '不支持登录',
     description:
-      '此服务器要求通过 OAuth 登录，Keyfold 不支持这种方式。如果它提供访问令牌，请填入认证请求头。',
+      '此服务器要求通过 OAuth 登录，Keyfold 不支持这种方式。如果它提供访问令牌，请在认证请求头中填入有效的令牌。',
   },
   tool_server_not_mcp: {
     title: '不是工具服务器',
