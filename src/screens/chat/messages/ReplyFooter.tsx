@@ -101,7 +101,9 @@ export function ReplyFooter({ group, message, isLast, isStopped }: ReplyFooterPr
             <BranchSwitcher key={entry.id} entry={entry} />
           ))}
         </View>
-        <UsageLine group={group} />
+        <View style={styles.usage}>
+          <UsageLine group={group} />
+        </View>
       </View>
       <MessageOverlays
         message={message}
@@ -115,6 +117,8 @@ export function ReplyFooter({ group, message, isLast, isStopped }: ReplyFooterPr
 }
 
 const styles = StyleSheet.create({
+  // The switcher keeps its position between a reply with a usage line and one without.
+  usage: { minHeight: 16 },
   // The negative margins align the icons, and not their touch targets, with the text.
   actions: {
     flexDirection: 'row',
