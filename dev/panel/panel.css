@@ -25,22 +25,31 @@
 }
 
 .phone-frame {
+  position: relative;
   display: grid;
   flex: none;
-  max-height: calc(100% - 40px);
+  max-height: calc(100% - 44px);
   place-items: center;
   border-radius: 46px;
   background: var(--surface);
-  box-shadow:
-    0 0 0 7px #020304,
-    0 0 0 9px #3c4954,
-    0 24px 64px rgb(0 0 0 / 30%);
+
+  /* The bezel covers the iframe's corners. Rounding them leaves unpainted pixels in Chromium. */
+  &::after {
+    content: '';
+    position: absolute;
+    inset: -7px;
+    border: 7px solid #020304;
+    border-radius: 53px;
+    box-shadow:
+      0 0 0 2px #3c4954,
+      0 0 0 14px var(--background);
+    pointer-events: none;
+  }
 
   iframe {
     width: 100%;
     height: 100%;
     border: 0;
-    clip-path: inset(0 round 46px);
   }
 }
 

@@ -1,9 +1,9 @@
 import type { AddressInfo } from 'node:net';
 
-import { createServer, mergeConfig, preview, type InlineConfig } from 'vite';
+import type { InlineConfig } from 'vite';
 
 import { createEndpointsPlugin, type EndpointOptions } from './endpointsPlugin';
-import { createViteConfig } from './viteConfig';
+import { createViteConfig, importVite } from './viteConfig';
 
 const HOST = '127.0.0.1';
 
@@ -21,6 +21,7 @@ export interface PreviewServer {
 
 export async function startPreviewServer(options: PreviewServerOptions): Promise<PreviewServer> {
   const { port, bundleDirectory } = options;
+  const { createServer, mergeConfig, preview } = await importVite();
   const address = { host: HOST, port, strictPort: true };
   const config = mergeConfig(createViteConfig('development'), {
     plugins: [createEndpointsPlugin(options)],

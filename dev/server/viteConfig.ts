@@ -36,6 +36,11 @@ const workletsPlugin: Plugin = {
 // React Native libraries may publish JSX in `.js` files.
 const moduleTypes = { '.js': 'jsx' } as const;
 
+/** tsx would convert a static import of Vite to CommonJS, which breaks the code that Vite emits. */
+export function importVite() {
+  return import('vite');
+}
+
 export type BundleMode = 'development' | 'production';
 
 export function createViteConfig(mode: BundleMode): InlineConfig {
@@ -57,7 +62,8 @@ export function createViteConfig(mode: BundleMode): InlineConfig {
     build: { rolldownOptions: { moduleTypes }, minify: false, reportCompressedSize: false },
     server: {
       cors: false,
-      warmup: { clientFiles: ['./browser/launchApp.tsx'] },
+      // Warm-up follows only static imports, so the pattern covers the lazily loaded modules.
+      warmup: { clientFiles: ['./browser/launchApp.tsx', '../src/markdown/**/!(*.test).ts'] },
       // The default is the whole project, which contains the installs' keystore files.
       fs: {
         allow: ['assets', 'dev', 'node_modules', 'src'].map(name => join(PROJECT_DIRECTORY, name)),

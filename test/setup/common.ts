@@ -6,6 +6,17 @@ import { installCleanupHooks } from '../support/cleanup';
 
 installCleanupHooks();
 
+// A killed app never clears its timers, such as HTTP timeouts, and they would keep Jest running.
+const timers: NodeJS.Timeout[] = [];
+globalThis.setTimeout = new Proxy(setTimeout, {
+  apply(startTimer, _thisValue, parameters: Parameters<typeof setTimeout>) {
+    const timer = startTimer(...parameters);
+    timers.push(timer);
+    return timer;
+  },
+});
+afterAll(() => timers.forEach(timer => timer.close()));
+
 // The factory defers loading fast-check until a test imports it.
 jest.mock('fast-check', () => {
   const fastCheck = jest.requireActual<typeof import('fast-check')>('fast-check');
