@@ -13,7 +13,7 @@ interface FrozenPrefix {
   header: string;
 }
 
-export type IncrementalParser = (text: string, isStreaming: boolean) => MarkdownNode[];
+type IncrementalParser = (text: string, isStreaming: boolean) => MarkdownNode[];
 
 const emptyPrefix: FrozenPrefix = { length: 0, blocks: [], header: '' };
 

@@ -111,6 +111,11 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     borderBottomColor: colors.border,
     backgroundColor: colors.surface,
   },
-  language: { flex: 1, alignSelf: 'center', paddingLeft: spacing.space12 },
+  language: {
+    flex: 1,
+    alignSelf: 'center',
+    paddingVertical: spacing.space4,
+    paddingLeft: spacing.space12,
+  },
   lines: { paddingVertical: VERTICAL_PADDING, paddingHorizontal: spacing.space12 },
 }));

@@ -13,11 +13,11 @@ interface InlineBoxProps {
 export function InlineBox({ width, height, depth, children }: InlineBoxProps) {
   return (
     <View style={{ width, height: height - depth }}>
-      <View style={[styles.content, { width, height }]}>{children}</View>
+      <View style={[styles.content, { width, height, bottom: -depth }]}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { position: 'absolute', top: 0, left: 0 },
+  content: { position: 'absolute', left: 0 },
 });

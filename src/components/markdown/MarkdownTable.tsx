@@ -1,10 +1,11 @@
 import { useCallback, useMemo, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { MarkdownNode, TableColumn } from '../../markdown';
 import { createStyles, useTheme } from '../../theme';
 import { useFontScale } from './hooks';
 import { NodeList } from './NodeList';
+import { OverflowScrollView } from './OverflowScrollView';
 import { TextBlock } from './TextBlock';
 
 const CELL_PADDING = 12;
@@ -69,16 +70,11 @@ export function MarkdownTable({ node: { columns, rows }, renderNode }: MarkdownT
 
   return (
     <View style={styles.frame}>
-      <ScrollView
-        horizontal
-        persistentScrollbar
-        alwaysBounceHorizontal={false}
-        contentContainerStyle={styles.fill}
-      >
+      <OverflowScrollView indicatorPosition="top">
         <View role="table" style={[styles.fill, { width }]}>
           <NodeList nodes={rows} renderNode={renderRow} />
         </View>
-      </ScrollView>
+      </OverflowScrollView>
     </View>
   );
 }

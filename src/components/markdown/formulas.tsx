@@ -1,5 +1,5 @@
 import { memo, useContext } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { lazyTypesetter } from '../../markdown';
@@ -9,6 +9,7 @@ import { TextVariantContext, useMarkdownContext } from './context';
 import { useFontScale, useLazyModule } from './hooks';
 import { InlineBox } from './InlineBox';
 import { InlineCode } from './inlines';
+import { OverflowScrollView } from './OverflowScrollView';
 
 /** TeX's fonts have a smaller x-height than Inter. */
 export const FORMULA_SCALE = 1.125;
@@ -60,7 +61,11 @@ export const InlineMath = memo(function InlineMath({ tex }: { tex: string }) {
   const image = <FormulaImage tex={tex} layout={layout} />;
   return (
     <InlineBox width={Math.min(layout.width, maxWidth)} height={layout.height} depth={layout.depth}>
-      {layout.width > maxWidth ? <ScrollView horizontal>{image}</ScrollView> : image}
+      {layout.width > maxWidth ? (
+        <OverflowScrollView indicatorPosition="center">{image}</OverflowScrollView>
+      ) : (
+        image
+      )}
     </InlineBox>
   );
 });
@@ -73,12 +78,14 @@ export const DisplayMath = memo(function DisplayMath({ tex }: { tex: string }) {
   if (layout === 'invalid') return <CodeBlock code={tex} language="latex" onCopy={onCopyCode} />;
 
   return (
-    <ScrollView horizontal alwaysBounceHorizontal={false} contentContainerStyle={styles.display}>
-      <FormulaImage tex={tex} layout={layout} />
-    </ScrollView>
+    <OverflowScrollView indicatorPosition="center">
+      <View style={styles.display}>
+        <FormulaImage tex={tex} layout={layout} />
+      </View>
+    </OverflowScrollView>
   );
 });
 
 const useStyles = createStyles(({ spacing }) => ({
-  display: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.space4 },
+  display: { paddingVertical: spacing.space4 },
 }));

@@ -11,9 +11,9 @@ const tokenClassesByKind = {
   plain: ['interpolation', 'script'],
 };
 
-export type SyntaxKind = keyof typeof tokenClassesByKind;
+type SyntaxKind = keyof typeof tokenClassesByKind;
 
-export interface CodeSpan {
+interface CodeSpan {
   kind: SyntaxKind;
   text: string;
 }

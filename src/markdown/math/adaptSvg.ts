@@ -1,3 +1,6 @@
+/** In SVG units. MathJax's view box touches the glyphs, so rounding to pixels would crop them. */
+const VERTICAL_MARGIN = 50;
+
 const nestedSvgPattern = /(?!^)<svg ([^>]*)>(.*?)<\/svg>/g;
 const tableRulePattern = / data-(?:line|frame)="[^"]*"/g;
 const browserAttributePattern = / (?:data-[\w-]+|style|class|role|focusable|id)="[^"]*"/g;
@@ -34,12 +37,18 @@ function convertToClippedGroup(_element: string, attributes: string, content: st
   );
 }
 
+function addVerticalMargin(viewBoxAttribute: string): string {
+  const { x, y, width, height } = readViewBox(viewBoxAttribute);
+  return `viewBox="${x} ${y - VERTICAL_MARGIN} ${width} ${height + 2 * VERTICAL_MARGIN}"`;
+}
+
 /**
  * Rewrites the parts of MathJax's output that need a browser: the rules of an array, which its style
  * sheet draws, and the nested `<svg>` viewports that crop stretched brackets.
  */
 export function adaptSvg(svg: string): string {
   return svg
+    .replace(/viewBox="[^"]*"/, addVerticalMargin)
     .replace(tableRulePattern, ' stroke-width="70" fill="none"')
     .replace(browserAttributePattern, '')
     .replace(nestedSvgPattern, convertToClippedGroup);

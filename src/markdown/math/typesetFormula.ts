@@ -2,7 +2,7 @@ import { adaptSvg, readViewBox } from './adaptSvg';
 import { convertTexToSvg } from './mathJax';
 
 /** Sizes are multiples of the font size. */
-export interface Formula {
+interface Formula {
   svg: string;
   widthEm: number;
   heightEm: number;
