@@ -18,6 +18,8 @@ interface CodeBlockProps {
   onCopy?: (code: string) => void;
   /** Longer code scrolls vertically. */
   maxLineCount?: number;
+  /** Long lines wrap instead of scrolling horizontally. */
+  wrapsLines?: boolean;
   isStreaming?: boolean;
 }
 
@@ -27,19 +29,25 @@ export function CodeBlock({
   hasHeader = true,
   onCopy,
   maxLineCount,
+  wrapsLines = false,
   isStreaming = false,
 }: CodeBlockProps) {
   const { t } = useTranslation('markdown');
   const styles = useStyles();
   const lineHeight = useTheme().typography.code.lineHeight * useFontScale();
 
-  const lines = (
+  const sections = (
+    <View style={styles.lines}>
+      {splitCodeSections(code, isStreaming).map((section, index) => (
+        <CodeSection key={index} code={section} language={language} />
+      ))}
+    </View>
+  );
+  const lines = wrapsLines ? (
+    sections
+  ) : (
     <ScrollView horizontal alwaysBounceHorizontal={false}>
-      <View style={styles.lines}>
-        {splitCodeSections(code, isStreaming).map((section, index) => (
-          <CodeSection key={index} code={section} language={language} />
-        ))}
-      </View>
+      {sections}
     </ScrollView>
   );
 

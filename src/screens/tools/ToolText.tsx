@@ -6,6 +6,7 @@ const MAX_VISIBLE_LINE_COUNT = 10;
 export function ToolText({ text, isJson }: { text: string; isJson: boolean }) {
   return (
     <CodeBlock
+      wrapsLines
       code={text}
       language={isJson ? 'json' : ''}
       hasHeader={false}
