@@ -7,12 +7,17 @@ interface RunningTurn {
   completion: Promise<void>;
 }
 
+interface PendingDecision {
+  chatId: string;
+  resolve: (decision: ToolApprovalDecision) => void;
+}
+
 export type ChatTurns = ReturnType<typeof createChatTurns>;
 
 /** Runs at most one turn per chat. A turn belongs to its chat, so it outlives the chat's screen. */
 export function createChatTurns(dependencies: TurnDependencies) {
   const runningTurns = new Map<string, RunningTurn>();
-  const decisionResolvers = new Map<string, (decision: ToolApprovalDecision) => void>();
+  const pendingDecisions = new Map<string, PendingDecision>();
   const turnEvents = createEmitter<TurnEvent>();
   const checkpointRequests = createEmitter<void>();
 
@@ -47,9 +52,9 @@ export function createChatTurns(dependencies: TurnDependencies) {
     return new Promise<ToolApprovalDecision>((resolve, reject) => {
       throwIfCancelled(signal);
       signal.addEventListener('abort', () => reject(createCancellationError()));
-      decisionResolvers.set(messageId, resolve);
+      pendingDecisions.set(messageId, { chatId, resolve });
       turnEvents.emit({ type: 'approval_requested', chatId, messageId });
-    }).finally(() => decisionResolvers.delete(messageId));
+    }).finally(() => pendingDecisions.delete(messageId));
   }
 
   /** Resolves once the chat's turn, if it has one, has made its last write. */
@@ -59,15 +64,24 @@ export function createChatTurns(dependencies: TurnDependencies) {
     await Promise.allSettled([turn?.completion]);
   }
 
+  /** First replays the running turns, because a launch resumes some before the store exists. */
+  function subscribe(listener: (event: TurnEvent) => void) {
+    for (const chatId of runningTurns.keys()) listener({ type: 'turn_started', chatId });
+    for (const [messageId, { chatId }] of pendingDecisions) {
+      listener({ type: 'approval_requested', chatId, messageId });
+    }
+    return turnEvents.subscribe(listener);
+  }
+
   return {
     runTurn,
     stopTurn,
     stopAll: () => Promise.all([...runningTurns.keys()].map(stopTurn)),
     /** Only the first decision for a call counts. */
     decideToolCall: (messageId: string, decision: ToolApprovalDecision) =>
-      decisionResolvers.get(messageId)?.(decision),
+      pendingDecisions.get(messageId)?.resolve(decision),
     /** Writes the text of every streaming reply now. */
     requestCheckpoint: checkpointRequests.emit,
-    subscribe: turnEvents.subscribe,
+    subscribe,
   };
 }

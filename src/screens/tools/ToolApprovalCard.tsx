@@ -7,18 +7,28 @@ import { MAX_TOOL_ROUNDS, type ToolRun } from '../../core';
 import { createStyles } from '../../theme';
 import type { ToolApprovalDecision } from '../../tools';
 import { ToolText } from './ToolText';
+import type { DecisionLock } from './useDecisionLock';
 
 interface ToolApprovalCardProps {
   run: ToolRun;
   /** Counts from 1. */
   round: number;
+  lock: DecisionLock;
   onDecide: (decision: ToolApprovalDecision) => void;
 }
 
-export function ToolApprovalCard({ run, round, onDecide }: ToolApprovalCardProps) {
+export function ToolApprovalCard({ run, round, lock, onDecide }: ToolApprovalCardProps) {
   const { t } = useTranslation('tools');
   const styles = useStyles();
   const { serverName = '', host = '' } = run.target ?? {};
+
+  const getDecisionProps = (decision: ToolApprovalDecision) => ({
+    disabled: lock.isLocked,
+    onPress: () => {
+      lock.lockDecisions();
+      onDecide(decision);
+    },
+  });
 
   return (
     <View style={styles.card}>
@@ -48,14 +58,14 @@ export function ToolApprovalCard({ run, round, onDecide }: ToolApprovalCardProps
               label={t('approval.deny')}
               variant="outlined"
               tone="error"
-              onPress={() => onDecide('deny')}
+              {...getDecisionProps('deny')}
             />
-            <Button label={t('approval.allow')} onPress={() => onDecide('allow')} />
+            <Button label={t('approval.allow')} {...getDecisionProps('allow')} />
           </ButtonPair>
           <Button
             label={t('approval.alwaysAllow')}
             variant="text"
-            onPress={() => onDecide('always_allow')}
+            {...getDecisionProps('always_allow')}
             style={styles.alwaysAllow}
           />
         </View>

@@ -2,6 +2,7 @@ import { useAppSelector, useServices } from '../../../state/hooks';
 import { selectAwaitingMessageIds } from '../../../state/turnsSlice';
 import { ToolApprovalCard } from '../../tools/ToolApprovalCard';
 import { ToolCallRow } from '../../tools/ToolCallRow';
+import { useDecisionLock, type DecisionLock } from '../../tools/useDecisionLock';
 import { useMessageList } from '../list/messageListContext';
 import { AnchoredActivityCard } from './AnchoredActivityCard';
 import { useMessage } from './messageHooks';
@@ -10,6 +11,7 @@ import { useMessage } from './messageHooks';
 export function ToolRound({ messageIds, round }: { messageIds: string[]; round: number }) {
   const { chatId } = useMessageList();
   const awaitingIds = useAppSelector(state => selectAwaitingMessageIds(state, chatId));
+  const lock = useDecisionLock();
   const decidedIds = messageIds.filter(id => !awaitingIds.includes(id));
   return (
     <>
@@ -23,7 +25,7 @@ export function ToolRound({ messageIds, round }: { messageIds: string[]; round: 
       {messageIds
         .filter(id => awaitingIds.includes(id))
         .map(id => (
-          <AwaitingCall key={id} messageId={id} round={round} />
+          <AwaitingCall key={id} messageId={id} round={round} lock={lock} />
         ))}
     </>
   );
@@ -34,7 +36,13 @@ function DecidedCall({ messageId }: { messageId: string }) {
   return message?.toolRun && <ToolCallRow run={message.toolRun} imagePaths={message.images} />;
 }
 
-function AwaitingCall({ messageId, round }: { messageId: string; round: number }) {
+interface AwaitingCallProps {
+  messageId: string;
+  round: number;
+  lock: DecisionLock;
+}
+
+function AwaitingCall({ messageId, round, lock }: AwaitingCallProps) {
   const { chatTurns } = useServices();
   const toolRun = useMessage(messageId)?.toolRun;
   if (!toolRun) return null;
@@ -42,6 +50,7 @@ function AwaitingCall({ messageId, round }: { messageId: string; round: number }
     <ToolApprovalCard
       run={toolRun}
       round={round}
+      lock={lock}
       onDecide={decision => chatTurns.decideToolCall(messageId, decision)}
     />
   );
