@@ -21,43 +21,47 @@ export function TabBar({ state, descriptors, navigation, insets, icons }: TabBar
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map((route, index) => {
-        const isSelected = index === state.index;
-        const color = isSelected ? 'accent' : 'textTertiary';
-        const icon = icons[route.name];
-        return (
-          <Pressable
-            key={route.key}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => openTab(route)}
-            style={styles.tab}
-          >
-            {({ pressed }) => (
-              <>
-                <View
-                  style={[
-                    styles.indicator,
-                    pressed && styles.pressed,
-                    isSelected && styles.selected,
-                  ]}
-                >
-                  {icon && <Icon icon={icon} size={22} color={color} />}
-                </View>
-                <Text
-                  variant="tabLabel"
-                  color={color}
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={LARGE_FONT_SCALE}
-                >
-                  {descriptors[route.key]?.options.title}
-                </Text>
-              </>
-            )}
-          </Pressable>
-        );
-      })}
+      {state.routes.map((route, index) => (
+        <Tab
+          key={route.key}
+          label={descriptors[route.key]?.options.title}
+          icon={icons[route.name]}
+          selected={index === state.index}
+          onPress={() => openTab(route)}
+        />
+      ))}
     </View>
+  );
+}
+
+interface TabProps {
+  label?: string;
+  icon?: IconComponent;
+  selected: boolean;
+  onPress: () => void;
+}
+
+function Tab({ label, icon, selected, onPress }: TabProps) {
+  const styles = useStyles();
+  const color = selected ? 'accent' : 'textTertiary';
+  return (
+    <Pressable role="tab" aria-selected={selected} onPress={onPress} style={styles.tab}>
+      {({ pressed }) => (
+        <>
+          <View style={[styles.indicator, pressed && styles.pressed, selected && styles.selected]}>
+            {icon && <Icon icon={icon} size={22} color={color} />}
+          </View>
+          <Text
+            variant="tabLabel"
+            color={color}
+            numberOfLines={1}
+            maxFontSizeMultiplier={LARGE_FONT_SCALE}
+          >
+            {label}
+          </Text>
+        </>
+      )}
+    </Pressable>
   );
 }
 

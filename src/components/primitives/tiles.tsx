@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { tones, useTheme, type Tone } from '../../theme';
@@ -47,13 +47,22 @@ interface AvatarProps {
 export function Avatar({ name, uri, size }: AvatarProps) {
   return (
     <Tile size={size} circular>
-      {uri ? (
-        <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
-      ) : (
-        <Monogram name={name} size={size} />
-      )}
+      {uri ? <AvatarImage uri={uri} /> : <Monogram name={name} size={size} />}
     </Tile>
   );
+}
+
+/** Crops a tall image from the top, where a portrait has its face. */
+function AvatarImage({ uri }: { uri: string }) {
+  const [aspectRatio, setAspectRatio] = useState(1);
+  useEffect(() => {
+    Image.getSize(
+      uri,
+      (width, height) => setAspectRatio(Math.min(1, width / height)),
+      () => setAspectRatio(1)
+    );
+  }, [uri]);
+  return <Image source={{ uri }} resizeMethod="resize" style={[styles.image, { aspectRatio }]} />;
 }
 
 function Monogram({
@@ -94,5 +103,6 @@ function Tile({
 }
 
 const styles = StyleSheet.create({
+  image: { position: 'absolute', top: 0, width: '100%' },
   tile: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
 });

@@ -25,7 +25,6 @@ const EXAMPLE_HEADER_NAME = 'X-Project-ID';
 /** The "Extra headers" row and the sheet that edits them. */
 export function HeadersRow() {
   const { t } = useTranslation(['providers', 'common']);
-  const translateFieldError = useTranslateFieldError();
   const { control, trigger } = useFormContext<ProviderForm>();
   // One controller holds the whole list: a closing sheet still renders the rows that were just
   // removed, and controllers of their own would register them again.
