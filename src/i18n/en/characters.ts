@@ -21,13 +21,17 @@ export const characters = {
     tryAnother: 'Try another',
     noCardData: '{{fileName}} has no card data.',
     reportTitle: 'Imported {{importedCount}} of {{fileCount}} cards',
-    lorebook_one: 'Includes a lorebook with {{count, number}} entry.',
-    lorebook_other: 'Includes a lorebook with {{count, number}} entries.',
+    lorebook_one: '{{count, number}} lorebook entry',
+    lorebook_other: '{{count, number}} lorebook entries',
     warnings: {
-      version_1: 'This is an older version 1 card. Check its fields.',
-      assets_ignored: 'Its extra images and other assets weren’t imported.',
+      version_1: 'An older format, so check its fields',
+      assets_ignored: 'Extra images and other assets weren’t imported',
     },
-    specs: { v1: 'Version 1', chara_card_v2: 'Version 2', chara_card_v3: 'Version 3' },
+    specs: {
+      v1: 'Version 1 card',
+      chara_card_v2: 'Version 2 card',
+      chara_card_v3: 'Version 3 card',
+    },
   },
   actions: {
     duplicate: 'Duplicate',
@@ -79,6 +83,7 @@ export const characters = {
   tags: {
     tag: 'Tag',
     add: 'Add tag',
+    showAll: 'Show all tags',
     hint: 'Separate several tags with commas.',
     remove: 'Remove tag {{tag}}',
   },

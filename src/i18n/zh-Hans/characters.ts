@@ -23,13 +23,13 @@ export const characters: typeof english = {
     tryAnother: '换一个',
     noCardData: '{{fileName}} 里没有角色卡数据。',
     reportTitle: '已导入 {{importedCount}} 张，共 {{fileCount}} 张',
-    lorebook_one: '附带世界书，共 {{count, number}} 个条目。',
-    lorebook_other: '附带世界书，共 {{count, number}} 个条目。',
+    lorebook_one: '{{count, number}} 个世界书条目',
+    lorebook_other: '{{count, number}} 个世界书条目',
     warnings: {
-      version_1: '这是较旧的第 1 版角色卡，请检查各项内容。',
-      assets_ignored: '附带的图片等素材未导入。',
+      version_1: '格式较旧，请检查各项内容',
+      assets_ignored: '附带的图片等素材未导入',
     },
-    specs: { v1: '第 1 版', chara_card_v2: '第 2 版', chara_card_v3: '第 3 版' },
+    specs: { v1: '第 1 版角色卡', chara_card_v2: '第 2 版角色卡', chara_card_v3: '第 3 版角色卡' },
   },
   actions: {
     duplicate: '创建副本',
@@ -81,6 +81,7 @@ export const characters: typeof english = {
   tags: {
     tag: '标签',
     add: '添加标签',
+    showAll: '显示全部标签',
     hint: '多个标签请用逗号分隔。',
     remove: '移除标签 {{tag}}',
   },

@@ -7,6 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { splitCommaList } from '../../../characters';
 import { Chip, TextPromptDialog } from '../../../components';
 
+/** Published cards often have dozens of tags, which would push the fields off the screen. */
+const COLLAPSED_TAG_COUNT = 4;
+
 interface TagChipsProps {
   tags: string[];
   onChange: (tags: string[]) => void;
@@ -15,9 +18,18 @@ interface TagChipsProps {
 export function TagChips({ tags, onChange }: TagChipsProps) {
   const { t } = useTranslation(['characters', 'common']);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleTags = isExpanded ? tags : tags.slice(0, COLLAPSED_TAG_COUNT);
+  const hiddenTagCount = tags.length - visibleTags.length;
+
+  function addTags(text: string) {
+    onChange([...new Set([...tags, ...splitCommaList(text)])]);
+    setIsExpanded(true);
+  }
+
   return (
     <View style={styles.chips}>
-      {tags.map((tag, index) => (
+      {visibleTags.map((tag, index) => (
         <Chip
           key={tag}
           label={tag}
@@ -27,6 +39,13 @@ export function TagChips({ tags, onChange }: TagChipsProps) {
           style={styles.chip}
         />
       ))}
+      {hiddenTagCount > 0 && (
+        <Chip
+          label={`+${hiddenTagCount}`}
+          accessibilityLabel={t('tags.showAll')}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
       <Chip
         role="button"
         selected
@@ -42,7 +61,7 @@ export function TagChips({ tags, onChange }: TagChipsProps) {
         label={t('tags.tag')}
         hint={t('tags.hint')}
         confirmLabel={t('common:add')}
-        onSubmit={text => onChange([...new Set([...tags, ...splitCommaList(text)])])}
+        onSubmit={addTags}
       />
     </View>
   );

@@ -14,7 +14,6 @@ import {
   SheetFlatList,
   useListContentStyle,
 } from '../../../components';
-import { joinCaption } from '../../../text';
 import { useDescribeImport } from './useDescribeImport';
 
 const resultIcons = { success: CircleCheck, warning: TriangleAlert, error: CircleAlert };
@@ -68,15 +67,14 @@ function ResultRow({ result, onOpenCharacter }: ResultRowProps) {
   const { tone, title, description } = describeImport(result);
   const rowProps = {
     leading: <IconTile icon={resultIcons[tone]} tone={tone} />,
+    subtitle: description,
     numberOfLines: 0,
   };
-  if (result.status === 'rejected')
-    return <ListItem title={title} subtitle={description} {...rowProps} />;
+  if (result.status === 'rejected') return <ListItem title={title} {...rowProps} />;
 
   return (
     <ListItem
       title={result.name}
-      subtitle={joinCaption([t(`import.specs.${result.spec}`), description])}
       chevron
       onPress={() => onOpenCharacter(result.characterId)}
       {...rowProps}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { CardImportResult, ImportedCard, RejectedCard } from '../../../characters';
 import { useTranslateError } from '../../../i18n';
+import { joinCaption } from '../../../text';
 
 export interface ImportDescription {
   tone: 'success' | 'warning' | 'error';
@@ -16,15 +17,18 @@ export function useDescribeImport(): (result: CardImportResult) => ImportDescrip
 
   function describeImportedCard({
     name,
+    spec,
     warnings,
     lorebookEntryCount,
   }: ImportedCard): ImportDescription {
-    const sentences: string[] = warnings.map(warning => t(`import.warnings.${warning}`));
-    if (lorebookEntryCount > 0) sentences.push(t('import.lorebook', { count: lorebookEntryCount }));
     return {
       tone: warnings.length > 0 ? 'warning' : 'success',
       title: t('import.imported', { name }),
-      description: sentences.join(' '),
+      description: joinCaption([
+        t(`import.specs.${spec}`),
+        lorebookEntryCount > 0 && t('import.lorebook', { count: lorebookEntryCount }),
+        ...warnings.map(warning => t(`import.warnings.${warning}`)),
+      ]),
     };
   }
 
@@ -36,7 +40,7 @@ export function useDescribeImport(): (result: CardImportResult) => ImportDescrip
       description:
         error.code === 'card_not_recognized'
           ? t('import.noCardData', { fileName })
-          : `${fileName} · ${description}`,
+          : joinCaption([fileName, description]),
     };
   }
 
