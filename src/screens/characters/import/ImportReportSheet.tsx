@@ -62,7 +62,6 @@ interface ResultRowProps {
 }
 
 function ResultRow({ result, onOpenCharacter }: ResultRowProps) {
-  const { t } = useTranslation('characters');
   const describeImport = useDescribeImport();
   const { tone, title, description } = describeImport(result);
   const rowProps = {
