@@ -1,17 +1,10 @@
-import { createBearerHeaders, type ProviderAdapter } from '../adapter';
+import type { ProviderAdapter } from '../adapter';
+import { baseAdapter } from './baseAdapter';
 import { buildOptionalFields, chatCompletionsProtocol } from './chatProtocol';
 import { createEmbeddings } from './createEmbeddings';
 import { imageProtocol } from './imageProtocol';
-import { listModels } from './listModels';
 
-/** The part of the convention that every service in this directory implements. */
-export const baseAdapter: ProviderAdapter = {
-  createAuthHeaders: createBearerHeaders,
-  listModels,
-  buildKeyCheckBody: remoteId => ({ model: remoteId }),
-  chat: chatCompletionsProtocol,
-};
-
+/** A custom endpoint. */
 export const compatibleAdapter: ProviderAdapter = {
   ...baseAdapter,
   chat: {

@@ -2,7 +2,7 @@ import type { JsonObject } from '../../core';
 import type { ProviderAdapter } from '../adapter';
 import type { ChatRequest, RequestMessage } from '../chatProvider';
 import { buildBody, buildOptionalFields } from './chatProtocol';
-import { baseAdapter } from './compatibleAdapter';
+import { baseAdapter } from './baseAdapter';
 import { convertMessage } from './convertMessages';
 import { listModels } from './listModels';
 

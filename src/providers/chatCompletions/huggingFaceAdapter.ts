@@ -1,7 +1,7 @@
 import { AppError, hasErrorCode } from '../../core';
 import type { ImageProtocol, ProviderAdapter } from '../adapter';
 import { mergeExtraBody } from '../requests/extraBody';
-import { baseAdapter } from './compatibleAdapter';
+import { baseAdapter } from './baseAdapter';
 import { createEmbeddings } from './createEmbeddings';
 
 const inferenceImageProtocol: ImageProtocol = {

@@ -2,7 +2,7 @@ import type { ProviderAdapter } from '../adapter';
 import { addDefaultApiPath } from '../requests/baseUrl';
 import { listCallableTools } from '../requests/toolFormats';
 import { buildBody } from './chatProtocol';
-import { baseAdapter } from './compatibleAdapter';
+import { baseAdapter } from './baseAdapter';
 import { createEmbeddings } from './createEmbeddings';
 
 /** llama.cpp, and any other local runner that follows the convention. */
