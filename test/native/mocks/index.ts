@@ -6,6 +6,7 @@ import { NativeModules } from 'react-native';
 
 import { fileSystemModule } from './fileSystemModule';
 import { keychainModule } from './keychainModule';
+import { networkingModule } from './networkingModule';
 import { sqliteModule as mockSqliteModule } from './sqliteModule';
 
 export { dataDirectory, directories, writeContainerFile } from './fileSystemModule';
@@ -20,6 +21,7 @@ const eventEmitterMethods = { addListener: jest.fn(), removeListeners: jest.fn()
 const storedItems = new Map<string, string>();
 
 export const nativeModules = {
+  Networking: networkingModule,
   ReactNativeFs: fileSystemModule,
   RNKeychainManager: keychainModule,
   RNAsyncStorage: {

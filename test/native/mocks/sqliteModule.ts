@@ -5,6 +5,11 @@ import type { DatabaseConnection, SqlValue } from '../../../src/platform';
 import { registerCleanup } from '../../support/cleanup';
 import { directories } from './fileSystemModule';
 
+// better-sqlite3 loads outside Jest's sandbox, because installPhoneGlobals.ts deletes `Buffer`.
+jest.mock('better-sqlite3', () =>
+  process.getBuiltinModule('node:module').createRequire(__filename)('better-sqlite3')
+);
+
 const connections = new Map<string, Promise<DatabaseConnection>>();
 
 /** The native object of react-native-nitro-sqlite. The library's own queue runs above it. */
