@@ -5,6 +5,7 @@ import {
   type FileStorage,
   type SqlExecutor,
 } from '../database';
+import { deleteImageFiles } from '../images';
 import { findNewestLeafId } from './branch';
 import { chatTable, updateChat } from './chatTable';
 import { messageTable } from './messageTable';
@@ -23,7 +24,7 @@ export async function deleteMessages(
   await runFileTransaction(dependencies, [], async transaction => {
     for (const message of await listWithToolResults(transaction, messageIds)) {
       await removeFromTree(transaction, message.id);
-      await transaction.deleteAfterCommit(await listUnsharedFiles(transaction, message));
+      await deleteImageFiles(transaction, await listUnsharedFiles(transaction, message));
     }
     await purgeDeletedTerms(transaction, 'messageSearch');
   });

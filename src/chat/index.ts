@@ -21,6 +21,7 @@ export {
 } from './context/previewContext';
 export { getReplyReserve, getTokenBudget } from './context/tokenCounts';
 export { createChat, deleteUnusedChats, type NewChat } from './createChat';
+export { deleteGeneratedImage } from './deleteGeneratedImage';
 export { deleteMessages } from './deleteMessages';
 export { isDraftEmpty, pickPhotos, type MessageDraft } from './messageDraft';
 export { createMessage, isUnfinished, listMessages, messageTable } from './messageTable';
@@ -32,6 +33,7 @@ export {
   editMessage,
   regenerateReply,
   retryReply,
+  sendImagePrompt,
   sendMessage,
 } from './turn/turnActions';
 export type { StreamedText, TurnContext, TurnEvent } from './turn/turnContext';

@@ -1,4 +1,4 @@
-import { createId, type Message } from '../core';
+import { createId, type Message, type Model } from '../core';
 import { createPlaceholders, defineTable, type SqlExecutor } from '../database';
 import { createSearchText } from '../text';
 import { updateChat } from './chatTable';
@@ -14,6 +14,7 @@ export const messageTable = defineTable<Message>({
     content: 'plain',
     reasoning: 'plain',
     images: 'json',
+    imageRequest: 'json',
     toolCalls: 'json',
     toolCallId: 'plain',
     toolRun: 'json',
@@ -54,6 +55,7 @@ export function createMessage(fields: NewMessage): Message {
     content: '',
     reasoning: '',
     images: [],
+    imageRequest: null,
     toolCalls: [],
     toolCallId: null,
     toolRun: null,
@@ -77,6 +79,17 @@ export function createMessage(fields: NewMessage): Message {
     updatedAt: now,
     ...fields,
   };
+}
+
+export function createPendingReply(chatId: string, model: Model, parentId: string | null): Message {
+  return createMessage({
+    chatId,
+    parentId,
+    role: 'assistant',
+    state: 'pending',
+    modelId: model.id,
+    modelName: model.displayName,
+  });
 }
 
 /** Inserts `message` and makes it the end of its chat's active branch. */

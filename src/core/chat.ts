@@ -1,4 +1,5 @@
 import type { ErrorInfo } from './appError';
+import type { ImageBatchRequest } from './image';
 import type { JsonObject } from './json';
 import type { ModelParameters } from './provider';
 import type { ToolRun } from './tool';
@@ -86,6 +87,8 @@ export interface Message {
   reasoning: string;
   /** File paths relative to the data directory. */
   images: string[];
+  /** Set on a prompt that was sent in image mode, and on each reply to it. */
+  imageRequest: ImageBatchRequest | null;
   toolCalls: ToolCall[];
   /** For a tool message: the call that it answers. `content` is the result that the model gets. */
   toolCallId: string | null;

@@ -7,7 +7,7 @@ import type { ChatSetup } from '../context/chatSetup';
 import { createContextMessage, type ContextMessage } from '../context/contextMessage';
 import { loadHistory } from '../context/loadHistory';
 import { getTokenBudget } from '../context/tokenCounts';
-import { createMessage } from '../messageTable';
+import { createPendingReply } from '../messageTable';
 import { generateReply, getFailureState } from './generateReply';
 import { addToolMessages, runToolCalls } from './runToolCalls';
 import type { TurnContext } from './turnContext';
@@ -15,20 +15,6 @@ import { addMessage, saveFinishedReply, saveMessage } from './turnMessages';
 
 const CONTINUE_INSTRUCTION =
   'Continue your last message from exactly where it stopped, without repeating any of it.';
-
-export function createPendingReply(
-  { chat, model }: Pick<ChatSetup, 'chat' | 'model'>,
-  parentId: string | null
-): Message {
-  return createMessage({
-    chatId: chat.id,
-    parentId,
-    role: 'assistant',
-    state: 'pending',
-    modelId: model.id,
-    modelName: model.displayName,
-  });
-}
 
 /**
  * Fills in `firstReply`, which is already stored, and then adds a reply after each round of tool
@@ -68,7 +54,10 @@ export async function runChatTurn(
     await runToolCalls(turn, toolMessages);
     const lastToolMessage = toolMessages.at(-1);
     if (!lastToolMessage || turn.signal.aborted) return;
-    reply = await addMessage(turn, createPendingReply(setup, lastToolMessage.id));
+    reply = await addMessage(
+      turn,
+      createPendingReply(turn.chatId, setup.model, lastToolMessage.id)
+    );
   }
 }
 

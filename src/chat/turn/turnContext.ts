@@ -1,5 +1,6 @@
 import type { Message, NotifyDataChanged, Unsubscribe } from '../../core';
 import type { FileStorage } from '../../database';
+import type { ImageDependencies } from '../../images';
 import type { RetrievalDependencies } from '../../knowledge';
 import type { OpenProvider } from '../../providers';
 import type { ToolApprovalDecision, ToolConnections } from '../../tools';
@@ -7,6 +8,7 @@ import type { ChatSetupDependencies } from '../context/chatSetup';
 
 export type TurnDependencies = ChatSetupDependencies &
   FileStorage &
+  ImageDependencies &
   RetrievalDependencies & {
     openProvider: OpenProvider;
     toolConnections: Pick<ToolConnections, 'callTool'>;

@@ -24,6 +24,8 @@ interface ComposerFrameProps {
   onStop: () => void;
   /** Shown above the input. */
   header?: ReactNode;
+  /** An icon button before `children`. */
+  leadingButton?: ReactNode;
   /** The controls to the left of Send. */
   children?: ReactNode;
 }
@@ -58,7 +60,10 @@ export function ComposerFrame(props: ComposerFrameProps) {
         style={[styles.input, { maxHeight }]}
       />
       <View style={styles.toolbar}>
-        <View style={styles.controls}>{props.children}</View>
+        {props.leadingButton}
+        <View style={[styles.controls, !props.leadingButton && styles.inset]}>
+          {props.children}
+        </View>
         {isRunning ? (
           <Pressable
             role="button"
@@ -106,6 +111,7 @@ const useStyles = createStyles(({ colors, opacity, radius, sizes, spacing }) => 
     paddingBottom: spacing.space4,
   },
   controls: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  inset: { paddingLeft: spacing.space8 },
   stopTarget: { ...centered, width: sizes.touchTarget, height: sizes.touchTarget },
   stopCircle: {
     ...centered,

@@ -37,6 +37,7 @@ export const chat = {
     stop: 'Stop',
     search: 'Search',
     tools: 'Tools',
+    image: 'Image',
     attach: 'Add photos',
     photoLibrary: 'Photo library',
     camera: 'Take a photo',
@@ -50,6 +51,7 @@ export const chat = {
       description: 'Allow it in Settings to attach images.',
     },
     camera: { title: 'Camera access is off', description: 'Allow it in Settings to take photos.' },
+    saving: { title: 'Photo access is off', description: 'Allow it in Settings to save images.' },
     openSettings: 'Open Settings',
     noVision: {
       title: '{{model}} can’t see images',
@@ -69,6 +71,7 @@ export const chat = {
     finished: 'Reply finished',
     stopped: 'Stopped',
     partialTextSaved: 'The reply so far is saved. {{description}}',
+    imagesDeleted: 'These images were deleted.',
     thinking: 'Thinking…',
     thought: 'Thought for {{duration}}',
     searchedWeb: 'Searched the web',

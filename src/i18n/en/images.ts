@@ -1,1 +1,74 @@
-export const images = {};
+export const images = {
+  title: 'Images',
+  image: 'Image {{number}}',
+  selectImage: 'Select image {{number}}',
+  imageCount_one: '{{count}} image',
+  imageCount_other: '{{count, number}} images',
+  dimensions: '{{width}} × {{height}}',
+  empty: {
+    title: 'Picture anything',
+    description: 'Describe it and {{model}} will draw it. Your images are stored on this phone.',
+    prompts: [
+      'A lighthouse at dusk, layered paper-cut',
+      'Misty mountains in ink and wash',
+      'A retro travel poster of the moon',
+    ],
+  },
+  noModel: {
+    title: 'No image model yet',
+    description: 'Add a provider that makes images, or turn on Image in a model’s settings.',
+    action: 'Open providers',
+  },
+  composer: {
+    placeholder: 'Describe an image',
+    model: 'Image model',
+    size: 'Size',
+    count: 'Number of images',
+    compactCount: '×{{number}}',
+    chipLabel: '{{name}}: {{value}}',
+    countNote: 'Each image is a separate request to your provider.',
+  },
+  shapes: { square: 'Square', landscape: 'Landscape', portrait: 'Portrait' },
+  batch: {
+    generating: 'Generating…',
+    generatingImage: 'Generating image {{number}}',
+    progress: '{{savedCount}} of {{requestedCount}} ready',
+    partial:
+      '{{savedCount}} of {{requestedCount}} images arrived, and Retry asks only for the rest. {{description}}',
+    editPrompt: 'Edit prompt',
+    selectedCount: '{{number}} selected',
+    allImages: 'All {{number}}',
+  },
+  origin: {
+    title: 'Download from {{host}}?',
+    description:
+      'Your provider put the result on another host, which will see your IP address but not your key. If you allow it, Keyfold won’t ask about this host again.',
+    allow: 'Allow',
+    deny: 'Don’t allow',
+  },
+  export: { save: 'Save to Photos', saved: 'Saved to Photos', share: 'Share' },
+  history: {
+    title: 'All images',
+    earlier: 'Earlier images',
+    summary_one: '{{images}} from {{count}} prompt',
+    summary_other: '{{images}} from {{count, number}} prompts',
+    cappedSummary: '{{imageCount, number}}+ images',
+    emptyTitle: 'No images yet',
+    emptyDescription: 'Images that you generate here or in a chat are kept in this list.',
+    emptyAction: 'Generate an image',
+  },
+  viewer: {
+    title: 'Image',
+    position: '{{number}} of {{total}}',
+    previous: 'Previous image',
+    next: 'Next image',
+    prompt: 'Prompt',
+    promptHint: 'Shows the whole prompt',
+    reusePrompt: 'Reuse prompt',
+    delete: 'Delete image',
+    deleteTitle: 'Delete this image?',
+    deleteMessage: 'It’s removed from Keyfold for good. A copy saved to Photos stays.',
+    deleteFromChatMessage:
+      'It’s removed from its chat and your images for good. A copy saved to Photos stays.',
+  },
+};

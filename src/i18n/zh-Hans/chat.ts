@@ -29,6 +29,7 @@ export const chat: typeof english = {
     stop: '停止',
     search: '搜索',
     tools: '工具',
+    image: '图片',
     attach: '添加照片',
     photoLibrary: '从相册选择',
     camera: '拍照',
@@ -39,6 +40,7 @@ export const chat: typeof english = {
   notices: {
     library: { title: '未开启照片权限', description: '请在系统设置中开启，才能添加图片。' },
     camera: { title: '未开启相机权限', description: '请在系统设置中开启，才能拍照。' },
+    saving: { title: '照片权限已关闭', description: '请在“设置”中允许访问，以便保存图片。' },
     openSettings: '前往设置',
     noVision: {
       title: '{{model}} 无法识别图片',
@@ -58,6 +60,7 @@ export const chat: typeof english = {
     finished: '回复已完成',
     stopped: '已停止',
     partialTextSaved: '已收到的内容已保存。{{description}}',
+    imagesDeleted: '这些图片已被删除。',
     thinking: '正在思考…',
     thought: '思考了 {{duration}}',
     searchedWeb: '已搜索网页',

@@ -1,3 +1,71 @@
 import type { images as english } from '../en/images';
 
-export const images: typeof english = {};
+export const images: typeof english = {
+  title: '图片',
+  image: '图片 {{number}}',
+  selectImage: '选择图片 {{number}}',
+  imageCount_one: '{{count}} 张图片',
+  imageCount_other: '{{count, number}} 张图片',
+  dimensions: '{{width}} × {{height}}',
+  empty: {
+    title: '想画什么都可以',
+    description: '描述一下，{{model}} 就会把它画出来。图片保存在这部手机上。',
+    prompts: ['黄昏时的灯塔，多层剪纸风格', '云雾缭绕的水墨群山', '复古风格的月球旅行海报'],
+  },
+  noModel: {
+    title: '还没有图片模型',
+    description: '添加能生成图片的服务商，或在模型设置中开启“图片”。',
+    action: '打开服务商',
+  },
+  composer: {
+    placeholder: '描述一张图片',
+    model: '图片模型',
+    size: '尺寸',
+    count: '图片数量',
+    compactCount: '{{number}} 张',
+    chipLabel: '{{name}}：{{value}}',
+    countNote: '每张图片都会向服务商单独发送一次请求。',
+  },
+  shapes: { square: '方形', landscape: '横向', portrait: '竖向' },
+  batch: {
+    generating: '正在生成…',
+    generatingImage: '正在生成图片 {{number}}',
+    progress: '已完成 {{savedCount}}/{{requestedCount}}',
+    partial:
+      '{{requestedCount}} 张图片中已生成 {{savedCount}} 张，重试只会请求其余的图片。{{description}}',
+    editPrompt: '修改提示词',
+    selectedCount: '已选 {{number}} 张',
+    allImages: '全部 {{number}} 张',
+  },
+  origin: {
+    title: '从 {{host}} 下载？',
+    description:
+      '服务商把结果放在了另一台主机上。该主机能看到你的 IP 地址，但看不到你的密钥。允许后，Keyfold 不会再就这台主机询问你。',
+    allow: '允许',
+    deny: '不允许',
+  },
+  export: { save: '保存到相册', saved: '已保存到相册', share: '分享' },
+  history: {
+    title: '全部图片',
+    earlier: '更早的图片',
+    summary_one: '{{images}}，来自 {{count}} 条提示词',
+    summary_other: '{{images}}，来自 {{count, number}} 条提示词',
+    cappedSummary: '{{imageCount, number}}+ 张图片',
+    emptyTitle: '还没有图片',
+    emptyDescription: '在这里或对话中生成的图片都会保存在此列表中。',
+    emptyAction: '生成图片',
+  },
+  viewer: {
+    title: '图片',
+    position: '第 {{number}} 张，共 {{total}} 张',
+    previous: '上一张图片',
+    next: '下一张图片',
+    prompt: '提示词',
+    promptHint: '显示完整的提示词',
+    reusePrompt: '再次使用提示词',
+    delete: '删除图片',
+    deleteTitle: '删除这张图片？',
+    deleteMessage: '它将从 Keyfold 中永久删除。已保存到相册的副本不受影响。',
+    deleteFromChatMessage: '它将从所在对话和你的图片中永久删除。已保存到相册的副本不受影响。',
+  },
+};

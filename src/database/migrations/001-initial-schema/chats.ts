@@ -46,6 +46,7 @@ export const chatSchema = [
     createdAt INTEGER NOT NULL,
     updatedAt INTEGER NOT NULL,
     images TEXT NOT NULL,
+    imageRequest TEXT,
     toolCallId TEXT,
     toolCalls TEXT NOT NULL,
     content TEXT NOT NULL,

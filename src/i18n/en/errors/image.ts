@@ -6,6 +6,14 @@ export const imageErrors: ErrorTexts<ImageErrorCode> = {
     title: 'Can’t read this image',
     description: 'Keyfold works with JPEG, PNG, WebP and GIF images.',
   },
+  image_origin_denied: {
+    title: 'Download not allowed',
+    description: 'The result is on {{host}}, and nothing was requested from there.',
+  },
+  image_download_failed: {
+    title: 'Couldn’t download the image',
+    description: '{{host}} answered {{status}}. Try again in a moment.',
+  },
   image_too_large: {
     title: 'Image too large',
     description: 'Choose an image of up to {{maxMegabytes}} MB.',
