@@ -3,6 +3,7 @@ import { createEmitter, TEMPORARY_DIRECTORY, type DataChange, type RequestLogEnt
 import { DATABASE_FILE_NAME, deleteOrphanedFiles, openDatabase, type Database } from './database';
 import { createHttpClient, type HttpEndpoint } from './http';
 import { resources } from './i18n/resources';
+import { createImageGenerator, createOriginApprovals } from './images';
 import { createIndexingQueue, createVectorIndexCache } from './knowledge';
 import type { Platform } from './platform';
 import { openProvider } from './providers';
@@ -71,11 +72,13 @@ function assembleServices(platform: Platform, database: Database, settings: Sett
   const dependencies = {
     ...foundation,
     openProvider: (providerId: string) => openProvider(foundation, providerId),
+    imageOriginApprovals: createOriginApprovals(foundation),
     toolConnections: createToolConnections(foundation),
     vectorIndexCache: createVectorIndexCache(database),
   };
   const tasks = {
     chatTurns: createChatTurns(dependencies),
+    imageGenerator: createImageGenerator(dependencies),
     indexingQueue: createIndexingQueue(dependencies),
   };
 

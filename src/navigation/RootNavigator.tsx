@@ -4,6 +4,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { OverlayProvider } from '../components';
 import { CharacterEditorScreen } from '../screens/characters/CharacterEditorScreen';
 import { ChatScreen } from '../screens/chat/ChatScreen';
+import { ImageHistoryScreen } from '../screens/images/ImageHistoryScreen';
+import { ImageViewerScreen } from '../screens/images/ImageViewerScreen';
 import { KnowledgeBaseScreen } from '../screens/knowledge/KnowledgeBaseScreen';
 import { ModelSettingsScreen } from '../screens/models/ModelSettingsScreen';
 import { FirstRunScreen } from '../screens/providers/FirstRunScreen';
@@ -31,6 +33,13 @@ export function RootNavigator({ isFirstRun }: { isFirstRun: boolean }) {
           <Stack.Screen name="Chat" component={ChatScreen} />
           <Stack.Screen name="KnowledgeBase" component={KnowledgeBaseScreen} />
           <Stack.Screen name="CharacterEditor" component={CharacterEditorScreen} />
+          <Stack.Screen name="ImageHistory" component={ImageHistoryScreen} />
+          <Stack.Screen
+            name="ImageViewer"
+            component={ImageViewerScreen}
+            // A horizontal swipe changes the image, so only a swipe from the edge goes back.
+            options={{ fullScreenGestureEnabled: false }}
+          />
           <Stack.Screen name="Providers" component={ProvidersScreen} />
           <Stack.Screen name="ProviderPicker" component={ProviderPickerScreen} />
           <Stack.Screen name="ProviderEditor" component={ProviderEditorScreen} />

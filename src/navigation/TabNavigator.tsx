@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import Image from 'lucide-react-native/icons/image';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Settings from 'lucide-react-native/icons/settings';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -7,12 +8,13 @@ import { useTranslation } from 'react-i18next';
 import { TabBar } from '../components';
 import { CharactersScreen } from '../screens/characters/CharactersScreen';
 import { ChatsScreen } from '../screens/home/ChatsScreen';
+import { ImagesScreen } from '../screens/images/ImagesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const tabIcons = { Chats: MessageSquare, Characters: UsersRound, Settings };
+const tabIcons = { Chats: MessageSquare, Characters: UsersRound, Images: Image, Settings };
 
 export function TabNavigator() {
   const { t } = useTranslation('navigation');
@@ -23,6 +25,7 @@ export function TabNavigator() {
     >
       <Tab.Screen name="Chats" component={ChatsScreen} />
       <Tab.Screen name="Characters" component={CharactersScreen} />
+      <Tab.Screen name="Images" component={ImagesScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -23,6 +23,9 @@ export type StackRoutes = {
   KnowledgeBase: { folderId: string };
   ToolServers: undefined;
   ToolServerEditor: { serverId?: string };
+  ImageHistory: undefined;
+  /** Shows `path`, and pages through `paths`, or through all generated images without them. */
+  ImageViewer: { path: string; paths?: string[] };
   CharacterEditor: { characterId?: string };
 };
 

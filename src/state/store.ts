@@ -3,10 +3,11 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import type { Services } from '../services';
 import { api } from './api';
 import { draftsSlice } from './draftsSlice';
+import { imagesSlice, setActiveBatch, setOriginRequests } from './imagesSlice';
 import { indexingSlice, updateIndexingProgress } from './indexingSlice';
 import { connectChatTurns, turnsSlice } from './turnsSlice';
 
-const rootReducer = combineSlices(api, draftsSlice, indexingSlice, turnsSlice);
+const rootReducer = combineSlices(api, draftsSlice, imagesSlice, indexingSlice, turnsSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppStore = ReturnType<typeof createStore>;
@@ -25,6 +26,8 @@ export function createStore(services: Services) {
   });
   services.subscribeToDataChanges(changes => store.dispatch(api.util.invalidateTags(changes)));
   services.indexingQueue.subscribe(event => store.dispatch(updateIndexingProgress(event)));
+  services.imageGenerator.subscribe(batch => store.dispatch(setActiveBatch(batch)));
+  services.imageOriginApprovals.subscribe(requests => store.dispatch(setOriginRequests(requests)));
   connectChatTurns(services.chatTurns, store.dispatch);
   return store;
 }
