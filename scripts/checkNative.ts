@@ -18,11 +18,18 @@ async function runCheck(title: string, check: () => Promise<string>): Promise<vo
   }
 }
 
+/** Runs one platform at a time, so that the second reuses the transforms of the first. */
+async function runBundleChecks(): Promise<void> {
+  for (const name of PLATFORM_NAMES) {
+    await runCheck(`${name} release bundle`, () => checkBundle(name));
+  }
+}
+
 async function main(): Promise<void> {
   await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   await Promise.all([
-    ...PLATFORM_NAMES.map(name => runCheck(`${name} release bundle`, () => checkBundle(name))),
+    runBundleChecks(),
     runCheck('autolinking', checkAutolinking),
     runCheck('codegen', checkCodegen),
     runCheck('Hermes smoke tests', runSmokeTests),

@@ -5,16 +5,7 @@ import path from 'node:path';
 import { HERMES_COMPILER_PATH } from '../hermes/binaries';
 import { PROJECT_DIRECTORY } from '../projectPaths';
 import { assertReleaseSources } from './assertReleaseSources';
-import {
-  OUTPUT_DIRECTORY,
-  PLATFORM_NAMES,
-  runProgram,
-  runReactNativeCommand,
-  type PlatformName,
-} from './commands';
-
-/** The platforms are bundled concurrently, so each gets a share of the cores. */
-const WORKER_COUNT = Math.ceil(availableParallelism() / PLATFORM_NAMES.length);
+import { OUTPUT_DIRECTORY, runProgram, runReactNativeCommand, type PlatformName } from './commands';
 
 async function readSourcePaths(sourceMapPath: string): Promise<string[]> {
   const { sources } = JSON.parse(await readFile(sourceMapPath, 'utf8')) as { sources: string[] };
@@ -24,7 +15,7 @@ async function readSourcePaths(sourceMapPath: string): Promise<string[]> {
     .map(source => path.relative(PROJECT_DIRECTORY, source).replaceAll(path.sep, '/'));
 }
 
-/** Bundles and compiles index.js with the options that Xcode and Gradle use for a release. */
+/** Bundles index.js as Xcode and Gradle do for a release, and compiles it to Hermes bytecode. */
 export async function checkBundle(platformName: PlatformName): Promise<string> {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platformName}.bundle`);
   const sourceMapPath = `${bundlePath}.map`;
@@ -33,23 +24,25 @@ export async function checkBundle(platformName: PlatformName): Promise<string> {
   await runReactNativeCommand([
     'bundle',
     '--entry-file=index.js',
+    `--config=${path.join(__dirname, 'metro.config.js')}`,
     `--platform=${platformName}`,
     '--dev=false',
     '--minify=false',
-    `--max-workers=${WORKER_COUNT}`,
+    `--max-workers=${availableParallelism()}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
   const sourcePaths = await readSourcePaths(sourceMapPath);
   assertReleaseSources(sourcePaths);
 
+  // Optimisation takes six times as long, and invalid syntax is rejected before it.
   await runProgram(HERMES_COMPILER_PATH, [
-    '-O',
+    '-O0',
     '-w',
     '-emit-binary',
     `-out=${bytecodePath}`,
     bundlePath,
   ]);
   const megabyteCount = (await stat(bytecodePath)).size / 1_000_000;
-  return `${sourcePaths.length} modules, ${megabyteCount.toFixed(1)} MB of bytecode`;
+  return `${sourcePaths.length} modules, ${megabyteCount.toFixed(1)} MB of unoptimised bytecode`;
 }

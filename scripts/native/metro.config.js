@@ -1,0 +1,3 @@
+const appConfig = require('../../metro.config');
+
+module.exports = { ...appConfig, transformerPath: require.resolve('./metroTransformer') };
