@@ -1,4 +1,4 @@
-export type FolderErrorCode = never;
+export type FolderErrorCode = 'folder_name_invalid' | 'folder_cycle';
 
 export interface Folder {
   id: string;

@@ -4,6 +4,10 @@ const accentPattern = /[\u0300-\u036f]/g;
 const wordPattern = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
 const cjkRunPattern = new RegExp(`[${CJK_RANGES}]+`, 'gu');
 const cjkStartPattern = new RegExp(`^[${CJK_RANGES}]`, 'u');
+const originalWordPattern = new RegExp(
+  `[${CJK_RANGES}]+|(?:(?![${CJK_RANGES}])[\\p{L}\\p{N}\\p{M}])+`,
+  'gu'
+);
 
 /** Removes differences of case, accents and character width. */
 export function foldText(text: string): string {
@@ -13,6 +17,14 @@ export function foldText(text: string): string {
 /** Returns the folded words of `text`. A run of CJK characters is one word. */
 export function splitWords(text: string): string[] {
   return foldText(text).replace(cjkRunPattern, ' $& ').match(wordPattern) ?? [];
+}
+
+/** As `splitWords`, but each word is as it was written, with its index in `text`. */
+export function locateWords(text: string): { word: string; index: number }[] {
+  return [...text.matchAll(originalWordPattern)].map(match => ({
+    word: match[0],
+    index: match.index,
+  }));
 }
 
 export function isCjkWord(word: string): boolean {

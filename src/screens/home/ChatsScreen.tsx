@@ -1,61 +1,37 @@
-import SquarePen from 'lucide-react-native/icons/square-pen';
-import { useState } from 'react';
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 
-import {
-  FloatingActionButton,
-  getRowPosition,
-  ListGroup,
-  ListItem,
-  RootAppBar,
-  Screen,
-  useListContentStyle,
-} from '../../components';
-import { useAppNavigation } from '../../navigation/routes';
-import { useCreateChatMutation } from '../../state/chatApi';
-import { useListChatsQuery } from '../../state/homeApi';
-import { ModelPickerSheet } from '../models/ModelPickerSheet';
+import { IconButton, RootAppBar, Screen } from '../../components';
+import { HomeOverlays } from './HomeOverlays';
+import { OpenOverlayContext, type HomeOverlay } from './overlayContext';
+import { SearchBar } from './search/SearchBar';
+import { SearchResultList } from './search/SearchResultList';
+import { ChatTreeList } from './tree/ChatTreeList';
 
 export function ChatsScreen() {
-  const { t } = useTranslation(['chat', 'navigation']);
-  const navigation = useAppNavigation();
-  const { data: chats = [] } = useListChatsQuery();
-  const [createChat] = useCreateChatMutation();
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
-
-  async function startChat(modelId: string) {
-    const chatId = await createChat({ modelId }).unwrap();
-    navigation.navigate('Chat', { chatId });
-  }
+  const { t } = useTranslation(['home', 'navigation']);
+  const [query, setQuery] = useState<string | null>(null);
+  const [overlay, setOverlay] = useState<HomeOverlay | null>(null);
+  const closeOverlay = useCallback(() => setOverlay(null), []);
+  const trimmedQuery = query?.trim();
 
   return (
     <Screen>
-      <RootAppBar title={t('navigation:Chats')} />
-      <FlatList
-        data={chats}
-        contentContainerStyle={useListContentStyle()}
-        renderItem={({ item: chat, index }) => (
-          <ListGroup {...getRowPosition(index, chats.length)}>
-            <ListItem
-              title={chat.title}
-              onPress={() => navigation.navigate('Chat', { chatId: chat.id })}
-            />
-          </ListGroup>
-        )}
-      />
-      <FloatingActionButton
-        label={t('newChat')}
-        icon={SquarePen}
-        onPress={() => setIsPickerVisible(true)}
-      />
-      <ModelPickerSheet
-        visible={isPickerVisible}
-        capability="chat"
-        selectedModelId={null}
-        onSelect={model => startChat(model.id)}
-        onClose={() => setIsPickerVisible(false)}
-      />
+      {query === null && (
+        <RootAppBar title={t('navigation:Chats')}>
+          <IconButton
+            icon={FolderPlus}
+            label={t('newFolder')}
+            onPress={() => setOverlay({ type: 'new_folder', parentId: null })}
+          />
+        </RootAppBar>
+      )}
+      <SearchBar query={query} onChange={setQuery} />
+      <OpenOverlayContext value={setOverlay}>
+        {trimmedQuery ? <SearchResultList query={trimmedQuery} /> : <ChatTreeList />}
+      </OpenOverlayContext>
+      <HomeOverlays overlay={overlay} onOpen={setOverlay} onClose={closeOverlay} />
     </Screen>
   );
 }

@@ -5,8 +5,10 @@
 export function createFullTextIndex(
   indexName: string,
   tableName: string,
-  tokenizer = 'ascii'
+  tokenizer = 'ascii',
+  prefixLengths: readonly number[] = []
 ): string[] {
+  const prefixOptions = prefixLengths.map(length => `, prefix = ${length}`).join('');
   const insertNewRow = `INSERT INTO ${indexName} (rowid, searchText)
     VALUES (new.rowNumber, new.searchText);`;
   const deleteOldRow = `INSERT INTO ${indexName} (${indexName}, rowid, searchText)
@@ -16,7 +18,7 @@ export function createFullTextIndex(
       searchText,
       content = '${tableName}',
       content_rowid = 'rowNumber',
-      tokenize = '${tokenizer}'
+      tokenize = '${tokenizer}'${prefixOptions}
     )`,
     `CREATE TRIGGER ${indexName}Insert AFTER INSERT ON ${tableName} BEGIN ${insertNewRow} END`,
     `CREATE TRIGGER ${indexName}Delete AFTER DELETE ON ${tableName} BEGIN ${deleteOldRow} END`,
