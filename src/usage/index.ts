@@ -1,2 +1,13 @@
-export { deleteExpiredRequests, logRequest } from './requestLog';
+export { listContactedHosts, type ConfiguredHost, type ContactedHost } from './contactedHosts';
+export { exportUsage } from './exportUsage';
+export { countTokens, sumUsage, type ModelUsage, type UsageTotals } from './modelUsage';
+export type { Period } from './periods';
+export {
+  clearRequestLog,
+  deleteExpiredRequests,
+  listRequests,
+  logRequest,
+  type RequestFilter,
+} from './requestLog';
 export { calculateCostUsd, recordUsage, type TokenUsage, type UsageRecord } from './usageRecords';
+export { getUsageReport, type UsageReport } from './usageReport';

@@ -18,7 +18,7 @@ export interface UsageRecord extends TokenUsage {
   createdAt: number;
 }
 
-const usageRecordTable = defineTable<UsageRecord>({
+export const usageRecordTable = defineTable<UsageRecord>({
   name: 'usageRecords',
   keyColumn: 'id',
   columns: {

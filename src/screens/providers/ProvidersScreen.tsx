@@ -23,6 +23,7 @@ import { useTranslateError } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { getProviderPreset, type ProviderSummary } from '../../providers';
 import { useListProvidersQuery } from '../../state/providersApi';
+import { NetworkActivityRow } from '../usage/network/NetworkActivityRow';
 import { providerGroups } from './providerGroups';
 import { useProviderTests } from './useProviderTests';
 
@@ -97,6 +98,7 @@ function ProviderList({ providers }: { providers: ProviderSummary[] }) {
             onPress={() => startTests(providers.map(provider => provider.id))}
           />
         )}
+        <NetworkActivityRow />
       </ListGroup>
       <Footnote icon={ShieldCheck}>{t('list.privacyNote')}</Footnote>
     </>

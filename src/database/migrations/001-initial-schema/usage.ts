@@ -23,4 +23,6 @@ export const usageSchema = [
     createdAt INTEGER NOT NULL
   )`,
   'CREATE INDEX requestLogEntriesByTime ON requestLogEntries (createdAt)',
+  // Covers the totals per origin, which therefore need no sort and no table lookup.
+  'CREATE INDEX requestLogEntriesByOrigin ON requestLogEntries (origin, createdAt, status, byteCount)',
 ];

@@ -1,0 +1,22 @@
+export interface LicenseNotice {
+  name: string;
+  /** Empty for a font or a data file. */
+  version: string;
+  /** An SPDX expression. */
+  license: string;
+  /** Empty when the package ships no licence file. */
+  text: string;
+}
+
+/** The format of assets/licenses/notices.json, which stores each distinct text once. */
+export interface NoticeFile {
+  notices: (Omit<LicenseNotice, 'text'> & { textIndex: number })[];
+  texts: string[];
+}
+
+/** The file is about 450 KB, so it is evaluated only on demand. `npm run licenses` generates it. */
+export async function loadLicenseNotices(): Promise<LicenseNotice[]> {
+  const { notices, texts }: NoticeFile = (await import('../../assets/licenses/notices.json'))
+    .default;
+  return notices.map(({ textIndex, ...notice }) => ({ ...notice, text: texts[textIndex] ?? '' }));
+}
