@@ -1,5 +1,6 @@
-export type { Database, SqlExecutor } from './database';
-export { SCHEMA_VERSION } from './migrations';
+export { applyMigrations } from './applyMigrations';
+export { createDatabase, type Database, type SqlExecutor } from './database';
+export { migrations, SCHEMA_VERSION } from './migrations';
 export { DATABASE_FILE_NAME, openDatabase } from './openDatabase';
 export { createPlaceholders, defineTable, type Table } from './table';
 export {
