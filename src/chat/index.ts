@@ -1,6 +1,7 @@
 export {
   activateBranch,
   countBranchMessages,
+  findNewestLeafId,
   listBranchMessages,
   type BranchEntry,
 } from './branch';
