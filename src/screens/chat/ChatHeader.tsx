@@ -1,9 +1,12 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ChatDetails } from '../../chat';
 import { ChatAppBar, IconButton } from '../../components';
+import { useAppNavigation } from '../../navigation/routes';
+import { ChatActionsSheet } from '../home/ChatActionsSheet';
 import { ParametersSheet } from './parameters/ParametersSheet';
 
 interface ChatHeaderProps extends ChatDetails {
@@ -11,8 +14,9 @@ interface ChatHeaderProps extends ChatDetails {
 }
 
 export function ChatHeader({ chat, model, onOpenModelPicker }: ChatHeaderProps) {
-  const { t } = useTranslation(['chat', 'errors']);
-  const [openSheet, setOpenSheet] = useState<'parameters' | null>(null);
+  const { t } = useTranslation(['chat', 'errors', 'home']);
+  const navigation = useAppNavigation();
+  const [openSheet, setOpenSheet] = useState<'parameters' | 'actions' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   return (
     <>
@@ -29,7 +33,18 @@ export function ChatHeader({ chat, model, onOpenModelPicker }: ChatHeaderProps) 
           disabled={!model}
           onPress={() => setOpenSheet('parameters')}
         />
+        <IconButton
+          icon={Ellipsis}
+          label={t('home:chat.actions')}
+          onPress={() => setOpenSheet('actions')}
+        />
       </ChatAppBar>
+      <ChatActionsSheet
+        chatId={chat.id}
+        visible={openSheet === 'actions'}
+        onClose={closeSheet}
+        onDeleted={() => navigation.goBack()}
+      />
       {model && (
         <ParametersSheet
           chat={chat}
