@@ -36,11 +36,7 @@ export {
   type EntryForm,
   type IndexedEntry,
 } from './lorebookEditing';
-export {
-  buildCharacterPrompt,
-  type CharacterPrompt,
-  type CharacterPromptInput,
-} from './prompt/buildCharacterPrompt';
+export { buildCharacterPrompt, type CharacterPrompt } from './prompt/buildCharacterPrompt';
 export { pickAvatar } from './pickAvatar';
 export { splitExampleDialogue } from './prompt/exampleDialogue';
 export { replaceMacros, splitAtMacros, type MacroContext } from './prompt/macros';
