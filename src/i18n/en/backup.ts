@@ -1,1 +1,101 @@
-export const backup = {};
+export const backup = {
+  listSeparator: ', ',
+  contents: {
+    chats_one: 'Chat',
+    chats_other: 'Chats',
+    documents_one: 'Document',
+    documents_other: 'Documents',
+    characters_one: 'Character',
+    characters_other: 'Characters',
+    images_one: 'Image',
+    images_other: 'Images',
+  },
+  secrets: {
+    none: 'No keys are saved',
+    keys_one: '{{count, number}} API key',
+    keys_other: '{{count, number}} API keys',
+    headers_one: '{{count, number}} auth header',
+    headers_other: '{{count, number}} auth headers',
+    urls_one: '{{count, number}} private URL',
+    urls_other: '{{count, number}} private URLs',
+  },
+  passphrase: {
+    label: 'Passphrase',
+    optionalLabel: 'Passphrase (optional)',
+    repeat: 'Repeat passphrase',
+    short: 'Too short',
+    fair: 'Fair',
+    strong: 'Strong',
+    tooShort: 'Use at least {{min}} characters.',
+    match: 'The passphrases match',
+    mismatch: 'The passphrases don’t match.',
+  },
+  progress: {
+    collecting: 'Collecting your data',
+    compressing: 'Creating the file',
+    extracting: 'Opening the backup',
+    verifying: 'Checking the backup',
+    merging: 'Importing',
+    cancelling: 'Cancelling',
+    keepOpen: 'Keep Keyfold open until this finishes.',
+  },
+  export: {
+    title: 'Export backup',
+    never: 'None yet',
+    last: 'Last: {{date}}',
+    size: 'One file · about {{size}}',
+    includeKeys: 'Include keys',
+    unencrypted: 'Without a passphrase, anyone who has the file can read your chats and documents.',
+    warning: 'Keep the passphrase safe',
+    warningWithKeys:
+      'It encrypts this backup and can’t be recovered. Anyone with both can use your keys.',
+    warningWithoutKeys: 'It encrypts this backup and can’t be recovered.',
+    submitEncrypted: 'Export encrypted backup',
+    finished: 'Backup exported',
+  },
+  import: {
+    title: 'Import backup',
+    restore: 'Restore from a backup',
+    chooseFile: 'Choose a file',
+    encrypted:
+      'This backup is encrypted. Enter the passphrase that you chose when you exported it.',
+    unlock: 'Unlock',
+    createdAt: 'Exported',
+    keys: 'Keys',
+    keysIncluded: 'Included',
+    keysExcluded: 'Not included',
+    hosts: 'Providers and tool servers',
+    mergeRule:
+      'Nothing on this phone is deleted. If an item is in both places, the newer version is kept. Importing stops any reply in progress.',
+    submit: 'Import',
+  },
+  result: {
+    imported: {
+      title: 'Backup imported',
+      description: 'Everything new or newer in the backup is now on this phone.',
+    },
+    unchanged: {
+      title: 'Already up to date',
+      description: 'This phone already has everything in this backup.',
+    },
+    added: 'Added',
+    keyMissing: {
+      title: 'Key missing',
+      description: 'Enter the key again in Settings for: {{names}}.',
+    },
+    needsRebuild: {
+      title: 'Needs rebuild',
+      description: 'Rebuild the index to search the documents in: {{names}}.',
+    },
+  },
+  erase: {
+    label: 'Erase all data',
+    title: 'Erase all data?',
+    message:
+      'This deletes every chat, document, character, image, provider, tool server, key and setting from this phone. It can’t be undone.',
+    noBackup: 'You haven’t exported a backup',
+    lastBackup: 'Last backup: {{date}}',
+    confirm: 'Erase',
+    failed: 'Erasing didn’t finish',
+  },
+};

@@ -1,0 +1,53 @@
+import { throwIfCancelled } from '../core';
+import { assertArchiveFits } from './archive/limits';
+import { writeContents } from './archive/writeContents';
+import { exportRequestSchema, type ExportRequest } from './exportForm';
+import { countStoredBytes } from './exportSummary';
+import type { BackupDependencies, TaskOptions } from './types';
+import { withStagingDirectory } from './withStagingDirectory';
+
+/** Builds one archive of all data and offers it in the share sheet. */
+export async function exportBackup(
+  dependencies: BackupDependencies,
+  request: ExportRequest,
+  { signal, onProgress }: TaskOptions = {}
+): Promise<'shared' | 'dismissed'> {
+  const { archiver, fileSystem, settings, shareSheet } = dependencies;
+  const { includesKeys, passphrase } = exportRequestSchema.parse(request);
+  await assertArchiveFits(fileSystem, await countStoredBytes(dependencies));
+
+  return withStagingDirectory(fileSystem, async stagingDirectory => {
+    const directoryPath = `${stagingDirectory}/contents`;
+    const archivePath = `${stagingDirectory}/backup.zip`;
+    const { createdAt } = await writeContents(dependencies, directoryPath, {
+      includesKeys,
+      signal,
+      onProgress,
+    });
+    await archiver.createArchive({
+      archivePath,
+      directoryPath,
+      passphrase: passphrase || null,
+      signal,
+      onProgress: fraction => onProgress?.({ step: 'compressing', fraction }),
+    });
+    // This frees the space that the share sheet needs for its copy of the archive.
+    await fileSystem.deletePath(directoryPath);
+    throwIfCancelled(signal);
+
+    const outcome = await shareSheet.shareFiles([
+      { path: archivePath, fileName: createFileName(createdAt), mimeType: 'application/zip' },
+    ]);
+    if (outcome === 'shared') await settings.updateSettings({ lastBackupAt: createdAt });
+    return outcome;
+  });
+}
+
+/** Returns, for example, `keyfold-backup-2027-01-08-0941.zip`, in local time. */
+function createFileName(timestamp: number): string {
+  const date = new Date(timestamp);
+  const padNumber = (value: number) => String(value).padStart(2, '0');
+  const day = [date.getFullYear(), date.getMonth() + 1, date.getDate()].map(padNumber).join('-');
+  const time = [date.getHours(), date.getMinutes()].map(padNumber).join('');
+  return `keyfold-backup-${day}-${time}.zip`;
+}

@@ -1,0 +1,106 @@
+import type { SqlExecutor } from '../database';
+
+/** How an import verifies and merges one table. The columns are read from the schema. */
+export interface TableRule {
+  name: string;
+  /**
+   * - `newer_wins`: a row replaces the local one with the same key if its `updatedAt` is greater.
+   * - `add_missing`: the rows are never edited, so only those with a new key are added.
+   * - `with_document`: the rows come from the same side as their document.
+   */
+  strategy: 'newer_wins' | 'add_missing' | 'with_document';
+  /** The column that identifies a row, or its document for `with_document`. Defaults to `id`. */
+  keyColumn?: string;
+  jsonColumns?: Record<string, 'array' | 'object'>;
+  /** SQL conditions that a valid value meets, by column. */
+  checks?: Record<string, string>;
+  /** SQL expressions that a replaced row takes in place of `excluded.<column>`, by column. */
+  updateExpressions?: Record<string, string>;
+}
+
+/** In the order of merging: each table follows those that its foreign keys refer to. */
+export const tableRules: readonly TableRule[] = [
+  {
+    name: 'providers',
+    strategy: 'newer_wins',
+    jsonColumns: { headers: 'array', lastError: 'object' },
+  },
+  {
+    name: 'models',
+    strategy: 'newer_wins',
+    jsonColumns: {
+      caps: 'array',
+      extraBody: 'object',
+      listedValues: 'object',
+      fieldAdjustments: 'object',
+    },
+  },
+  { name: 'toolServers', strategy: 'newer_wins', jsonColumns: { lastError: 'object' } },
+  { name: 'tools', strategy: 'newer_wins', jsonColumns: { inputSchema: 'object' } },
+  {
+    name: 'characters',
+    strategy: 'newer_wins',
+    jsonColumns: {
+      tags: 'array',
+      altGreetings: 'array',
+      characterBook: 'object',
+      originalCard: 'object',
+    },
+  },
+  { name: 'folders', strategy: 'newer_wins' },
+  {
+    name: 'chats',
+    strategy: 'newer_wins',
+    jsonColumns: { overrides: 'object' },
+    // The id is also the name of the directory that is deleted with the chat.
+    checks: { id: `length(id) = 36 AND id NOT GLOB '*[^0-9a-f-]*'` },
+    updateExpressions: {
+      draftText: `iif(chats.draftText = '', excluded.draftText, chats.draftText)`,
+      // `revealMergedMessages` sets the later of both values, whichever row is newer.
+      lastMessageAt: 'chats.lastMessageAt',
+    },
+  },
+  {
+    name: 'messages',
+    strategy: 'newer_wins',
+    jsonColumns: {
+      error: 'object',
+      images: 'array',
+      toolCalls: 'array',
+      toolRun: 'object',
+      citations: 'array',
+      searchSuggestions: 'array',
+      rejectedParameters: 'array',
+      providerMetadata: 'object',
+    },
+  },
+  { name: 'generatedImages', strategy: 'add_missing' },
+  { name: 'usageRecords', strategy: 'add_missing' },
+  { name: 'knowledgeBases', strategy: 'newer_wins', keyColumn: 'folderId' },
+  {
+    name: 'documents',
+    strategy: 'with_document',
+    jsonColumns: { emptyPageNumbers: 'array', error: 'object' },
+  },
+  { name: 'documentSections', strategy: 'with_document', keyColumn: 'documentId' },
+  { name: 'chunks', strategy: 'with_document', keyColumn: 'documentId' },
+];
+
+/** Tables that describe one install. An export empties them, and an import ignores them. */
+export const localTableNames = ['orphanedFiles', 'requestLogEntries'] as const;
+
+/** Triggers update these tables while their content tables are merged. */
+export const fullTextIndexNames = ['chatSearch', 'messageSearch', 'chunkSearch'] as const;
+
+export interface Column {
+  name: string;
+  type: 'TEXT' | 'INTEGER' | 'REAL' | 'BLOB';
+}
+
+/** Omits `rowNumber`, which each install assigns itself. */
+export function listColumns(executor: SqlExecutor, tableName: string): Promise<Column[]> {
+  return executor.selectAll(
+    `SELECT name, type FROM pragma_table_info(?, 'main') WHERE name != 'rowNumber'`,
+    [tableName]
+  );
+}
