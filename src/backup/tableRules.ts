@@ -11,6 +11,8 @@ export interface TableRule {
   strategy: 'newer_wins' | 'add_missing' | 'with_document';
   /** The column that identifies a row, or its document for `with_document`. Defaults to `id`. */
   keyColumn?: string;
+  /** A foreign key that deleting its target sets to NULL, and that restoring it sets again. */
+  clearableReference?: string;
   jsonColumns?: Record<string, 'array' | 'object'>;
   /** SQL conditions that a valid value meets, by column. */
   checks?: Record<string, string>;
@@ -51,6 +53,7 @@ export const tableRules: readonly TableRule[] = [
   {
     name: 'chats',
     strategy: 'newer_wins',
+    clearableReference: 'characterId',
     jsonColumns: { overrides: 'object' },
     // The id is also the name of the directory that is deleted with the chat.
     checks: { id: `length(id) = 36 AND id NOT GLOB '*[^0-9a-f-]*'` },
@@ -66,6 +69,7 @@ export const tableRules: readonly TableRule[] = [
     jsonColumns: {
       error: 'object',
       images: 'array',
+      imageRequest: 'object',
       toolCalls: 'array',
       toolRun: 'object',
       citations: 'array',
@@ -76,7 +80,12 @@ export const tableRules: readonly TableRule[] = [
   },
   { name: 'generatedImages', strategy: 'add_missing' },
   { name: 'usageRecords', strategy: 'add_missing' },
-  { name: 'knowledgeBases', strategy: 'newer_wins', keyColumn: 'folderId' },
+  {
+    name: 'knowledgeBases',
+    strategy: 'newer_wins',
+    keyColumn: 'folderId',
+    clearableReference: 'embedModelId',
+  },
   {
     name: 'documents',
     strategy: 'with_document',

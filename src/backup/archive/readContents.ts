@@ -104,6 +104,7 @@ function parseSecrets(json: unknown, references: readonly SecretReference[]) {
   return secretsByScope;
 }
 
+/** Validates `secretUrl` first, because the error of `getOrigin` would quote it. */
 function hasSameOrigin(secretUrl: string, publicUrl: string): boolean {
-  return URL.canParse(secretUrl) && getOrigin(secretUrl) === getOrigin(publicUrl);
+  return z.url().safeParse(secretUrl).success && getOrigin(secretUrl) === getOrigin(publicUrl);
 }

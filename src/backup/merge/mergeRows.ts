@@ -20,6 +20,7 @@ export async function mergeRows(
     throwIfCancelled(signal);
   }
 
+  await restoreClearedReferences(transaction);
   await finishDocumentMerge(transaction, indexStates);
   await breakFolderCycles(transaction);
   await assertMessagesAcyclic(transaction);
@@ -53,6 +54,19 @@ function formatAssignments(
     .filter(name => name !== keyColumn)
     .map(name => `${name} = ${updateExpressions?.[name] ?? `excluded.${name}`}`)
     .join(', ');
+}
+
+/** `ON DELETE SET NULL` does not change `updatedAt`, so the imported row did not replace these. */
+async function restoreClearedReferences(transaction: SqlExecutor): Promise<void> {
+  for (const { name, keyColumn = 'id', clearableReference: column } of tableRules) {
+    if (!column) continue;
+    await transaction.execute(
+      `UPDATE main.${name} AS local SET ${column} = imported.${column}
+       FROM backup.${name} AS imported
+       WHERE imported.${keyColumn} = local.${keyColumn} AND imported.updatedAt = local.updatedAt
+         AND local.${column} IS NULL AND imported.${column} IS NOT NULL`
+    );
+  }
 }
 
 /** The imported row can have another URL, also in the part that only the keystore holds. */

@@ -43,7 +43,7 @@ export function ExportSheet({ visible, onClose }: OverlayProps) {
   const submitForm = form.handleSubmit(async values => {
     if (!(await startExport(values))) return;
     closeSheet();
-    showSnackbar(t('export.finished'));
+    showSnackbar({ title: t('export.finished'), tone: 'success' });
   });
 
   const footer = (

@@ -3,7 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Plus from 'lucide-react-native/icons/plus';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,6 +20,7 @@ import {
 import type { ScreenProps } from '../../navigation/routes';
 import { useListProvidersQuery } from '../../state/providersApi';
 import { createStyles } from '../../theme';
+import { RestoreButton } from '../backup/RestoreButton';
 import { ConnectionDiagram } from './ConnectionDiagram';
 
 const privacyFacts = [
@@ -34,11 +35,12 @@ export function FirstRunScreen({ navigation }: ScreenProps<'FirstRun'>) {
   const isFocused = useIsFocused();
   const { data: providers = [], isFetching } = useListProvidersQuery();
   const hasProvider = !isFetching && providers.length > 0;
+  const [isRestoring, setIsRestoring] = useState(false);
 
   // Testing a provider stores it, so one can exist when the user comes back without saving.
   useEffect(() => {
-    if (isFocused && hasProvider) navigation.reset({ routes: [{ name: 'Tabs' }] });
-  }, [isFocused, hasProvider, navigation]);
+    if (isFocused && hasProvider && !isRestoring) navigation.reset({ routes: [{ name: 'Tabs' }] });
+  }, [isFocused, hasProvider, isRestoring, navigation]);
 
   return (
     <Screen>
@@ -73,6 +75,7 @@ export function FirstRunScreen({ navigation }: ScreenProps<'FirstRun'>) {
           icon={Plus}
           onPress={() => navigation.navigate('ProviderPicker')}
         />
+        <RestoreButton onRestoringChange={setIsRestoring} />
       </ScreenFooter>
     </Screen>
   );
