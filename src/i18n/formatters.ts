@@ -16,6 +16,7 @@ export function createFormatters(language: Language) {
   const decimal = new Intl.NumberFormat(language, { maximumFractionDigits: 2 });
   const time = new Intl.DateTimeFormat(language, { hour: 'numeric', minute: '2-digit' });
   const weekday = new Intl.DateTimeFormat(language, { weekday: 'short' });
+  const month = new Intl.DateTimeFormat(language, { month: 'short' });
   const monthAndDay = new Intl.DateTimeFormat(language, { month: 'short', day: 'numeric' });
   const fullDate = new Intl.DateTimeFormat(language, {
     year: 'numeric',
@@ -73,6 +74,8 @@ export function createFormatters(language: Language) {
     formatTime: (timestamp: number) => time.format(timestamp),
 
     formatWeekday: (timestamp: number) => weekday.format(timestamp),
+
+    formatMonth: (timestamp: number) => month.format(timestamp),
 
     /** For list rows: the time today, then "Yesterday", then the weekday, then the date. */
     formatRecentTime: (timestamp: number, now = Date.now()) => {

@@ -12,8 +12,13 @@ import { FirstRunScreen } from '../screens/providers/FirstRunScreen';
 import { ProviderEditorScreen } from '../screens/providers/ProviderEditorScreen';
 import { ProviderPickerScreen } from '../screens/providers/ProviderPickerScreen';
 import { ProvidersScreen } from '../screens/providers/ProvidersScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { LicensesScreen } from '../screens/settings/LicensesScreen';
 import { ToolServerEditorScreen } from '../screens/tools/ToolServerEditorScreen';
 import { ToolServersScreen } from '../screens/tools/ToolServersScreen';
+import { NetworkActivityScreen } from '../screens/usage/network/NetworkActivityScreen';
+import { RequestLogScreen } from '../screens/usage/network/RequestLogScreen';
+import { UsageScreen } from '../screens/usage/UsageScreen';
 import { useNavigationTheme } from '../theme';
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -46,6 +51,11 @@ export function RootNavigator({ isFirstRun }: { isFirstRun: boolean }) {
           <Stack.Screen name="ModelSettings" component={ModelSettingsScreen} />
           <Stack.Screen name="ToolServers" component={ToolServersScreen} />
           <Stack.Screen name="ToolServerEditor" component={ToolServerEditorScreen} />
+          <Stack.Screen name="NetworkActivity" component={NetworkActivityScreen} />
+          <Stack.Screen name="RequestLog" component={RequestLogScreen} />
+          <Stack.Screen name="Usage" component={UsageScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="Licenses" component={LicensesScreen} />
         </Stack.Navigator>
       </OverlayProvider>
     </NavigationContainer>

@@ -20,6 +20,12 @@ export type StackRoutes = {
   ProviderPicker: undefined;
   ProviderEditor: { providerId: string } | { presetId: string };
   ModelSettings: { modelId: string };
+  NetworkActivity: undefined;
+  /** Without `origin`, the requests to all origins are listed. */
+  RequestLog: { origin?: string };
+  Usage: undefined;
+  About: undefined;
+  Licenses: undefined;
   KnowledgeBase: { folderId: string };
   ToolServers: undefined;
   ToolServerEditor: { serverId?: string };
