@@ -10,11 +10,7 @@ export type { EncodingSample } from './extraction/encodingSamples';
 export { PDF_MIME } from './extraction/mimeTypes';
 export { formatPageRanges } from './formatPageRanges';
 export { isEmbedModelMissing } from './indexFingerprint';
-export {
-  createIndexingQueue,
-  type IndexingEvent,
-  type IndexingQueue,
-} from './indexing/indexingQueue';
+export { createIndexingQueue, type IndexingEvent } from './indexing/indexingQueue';
 export {
   cancelIndexing,
   rebuildIndex,

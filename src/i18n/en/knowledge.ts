@@ -161,7 +161,6 @@ export const knowledge = {
     label: 'Knowledge base: {{status}}',
   },
   retrieval: {
-    searching: 'Searching documents',
     searched_one: 'Searched {{count}} document',
     searched_other: 'Searched {{count}} documents',
     noMatch: 'No passage matched',

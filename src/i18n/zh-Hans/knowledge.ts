@@ -157,7 +157,6 @@ export const knowledge: typeof english = {
     label: '知识库：{{status}}',
   },
   retrieval: {
-    searching: '正在搜索文档',
     searched_one: '已搜索 {{count}} 份文档',
     searched_other: '已搜索 {{count}} 份文档',
     noMatch: '没有匹配的段落',

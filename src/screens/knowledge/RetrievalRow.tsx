@@ -6,19 +6,11 @@ import { PassageList, type CitationListProps } from './PassageList';
 
 interface RetrievalRowProps extends CitationListProps {
   documentCount: number;
-  isSearching?: boolean;
 }
 
 /** A reply's document search, as a row of its `ActivityCard`. */
-export function RetrievalRow({
-  documentCount,
-  isSearching,
-  citations,
-  onOpenSource,
-}: RetrievalRowProps) {
+export function RetrievalRow({ documentCount, citations, onOpenSource }: RetrievalRowProps) {
   const { t } = useTranslation('knowledge');
-  if (isSearching) return <ActivityRow icon={BookOpen} title={t('retrieval.searching')} loading />;
-
   const hasMatches = citations.length > 0;
   return (
     <ActivityRow

@@ -1,0 +1,103 @@
+import type { Page } from '@playwright/test';
+
+import type { FakeServers } from '../../dev/fakeServers';
+import { addSampleData } from '../../dev/sampleData/knowledge';
+import type { Services } from '../../src/services';
+import { createPdf } from '../fixtures/pdfFiles';
+import { seedProvider } from '../support/seedProvider';
+import { expect, test } from './fixtures';
+
+async function seedFlatMove(services: Services, { providerServer }: FakeServers) {
+  const { chatModel } = await seedProvider(services, { server: providerServer });
+  await addSampleData(services, { providerServer, chatModel });
+}
+
+function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).last();
+}
+
+test.beforeEach(({ openApp, fakeServers }) =>
+  openApp(services => seedFlatMove(services, fakeServers))
+);
+
+test('documents', async ({ page, fakeServers: { providerServer }, capture, pickFiles }) => {
+  await getButton(page, /^Knowledge base:/).click();
+  await getButton(page, 'Add documents').click();
+  await capture('add');
+
+  const releaseFirstBatch = providerServer.holdRequest('embeddings');
+  providerServer.holdRequest('embeddings');
+  releaseFirstBatch();
+  const scan = await createPdf(['']);
+  const handbookPages = Array.from({ length: 54 }, (_, index) =>
+    index < 2 ? '' : `House rule ${index}`
+  );
+  await pickFiles(getButton(page, /^Choose files/), [
+    { name: 'Meter readings.pdf', contents: scan },
+    { name: 'Payslip.pdf', contents: await createPdf(['Net pay'], 'sesame') },
+    { name: '租房须知.txt', contents: Buffer.from('d1babdf0caaec8d5c4dacdcbbbb9', 'hex') },
+    { name: 'Building handbook.pdf', contents: await createPdf(handbookPages) },
+    { name: 'Packing list.md', contents: '- Boxes' },
+    { name: 'Meter readings copy.pdf', contents: scan },
+  ]);
+  await expect(page.getByText('Embedding 32 of 52 passages')).toBeVisible();
+  await capture('documents');
+
+  const sheets = {
+    password: /^Payslip/,
+    encoding: /^租房须知/,
+    'empty-pages': /^Building handbook/,
+    preview: /^Tenancy/,
+  };
+  for (const [name, rowName] of Object.entries(sheets)) {
+    await getButton(page, rowName).click();
+    await capture(name);
+    await getButton(page, 'Close').click();
+  }
+});
+
+test('settings', async ({ page, capture }) => {
+  await getButton(page, /^Knowledge base:/).click();
+  await page.getByRole('radio', { name: 'Settings' }).click();
+  await capture('settings');
+
+  await getButton(page, /^Try a search/).scrollIntoViewIfNeeded();
+  await capture('settings-retrieval');
+  await getButton(page, /^Try a search/).click();
+  await page.getByPlaceholder('Ask a question').fill('Can I keep pets?');
+  await getButton(page, 'Search').click();
+  await expect(page.getByText('Would be sent')).toBeVisible();
+  await capture('trial-search');
+  await getButton(page, 'Close').click();
+
+  await getButton(page, /^Embedding model/).click();
+  await page.getByText('Demo Embedding Large').click();
+  await page.getByText('Needs rebuild').scrollIntoViewIfNeeded();
+  await capture('needs-rebuild');
+});
+
+test('empty', async ({ page, capture }) => {
+  await getButton(page, /^Knowledge base:/).click();
+  await getButton(page, 'More').click();
+  await getButton(page, 'Delete knowledge base').click();
+  await getButton(page, 'Delete').click();
+  await expect(page.getByText('Ask your own documents')).toBeVisible();
+  await capture('empty');
+
+  await getButton(page, 'Add documents').click();
+  await getButton(page, /^Paste text/).click();
+  await capture('paste');
+});
+
+test('citations', async ({ page, capture }) => {
+  await getButton(page, /Leaving the lease early/).click();
+  await expect(getButton(page, /^Source 1:/)).toBeVisible();
+  await capture('cited-reply');
+
+  await getButton(page, /^Source 1:/).click();
+  await capture('source');
+
+  await getButton(page, 'View page').click();
+  await expect(page.getByRole('dialog').locator('img')).toBeAttached();
+  await capture('pdf-page');
+});
