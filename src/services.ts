@@ -1,6 +1,12 @@
 import { createChatTurns, deleteUnusedChats, recoverTurns } from './chat';
 import { createEmitter, TEMPORARY_DIRECTORY, type DataChange, type RequestLogEntry } from './core';
-import { DATABASE_FILE_NAME, deleteOrphanedFiles, openDatabase, type Database } from './database';
+import {
+  DATABASE_FILE_NAME,
+  deleteOrphanedFiles,
+  openDatabase,
+  resumePurges,
+  type Database,
+} from './database';
 import { createHttpClient, type HttpEndpoint } from './http';
 import { resources } from './i18n/resources';
 import { createImageGenerator, createOriginApprovals } from './images';
@@ -34,6 +40,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     recoverTurns(database, services.chatTurns),
   ]);
   await Promise.allSettled([services.indexingQueue.resume()]);
+  resumePurges(database);
   return services;
 }
 

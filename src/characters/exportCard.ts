@@ -2,13 +2,12 @@ import { createTemporaryPath } from '../core';
 import type { FileStorage } from '../database';
 import { convertJpegToPng, encodePng, getImageMimeType } from '../imageFiles';
 import type { FileSystem, ShareSheet } from '../platform';
-import { truncateText } from '../text';
+import { createFileName } from '../text';
 import { buildCard, embedCard } from './card/buildCard';
 import { getCharacter, originalCardTable } from './characterTable';
 
 const mimeTypes = { png: 'image/png', json: 'application/json' };
 
-const MAX_FILE_NAME_LENGTH = 60;
 const BLANK_IMAGE_SIZE = 256;
 const BLANK_IMAGE_RGBA = [0x15, 0x30, 0x3f, 0xff];
 
@@ -31,7 +30,7 @@ export async function exportCard(
     } else {
       await fileSystem.writeText(path, JSON.stringify(card, null, 2));
     }
-    const fileName = createFileName(character.name, format);
+    const fileName = createFileName(character.name, 'character', format);
     return await shareSheet.shareFiles([{ path, fileName, mimeType: mimeTypes[format] }]);
   } finally {
     await fileSystem.deletePath(path);
@@ -55,9 +54,4 @@ function createBlankPng(): Uint8Array {
   const data = new Uint8Array(BLANK_IMAGE_SIZE * BLANK_IMAGE_SIZE * 4);
   for (let offset = 0; offset < data.length; offset += 4) data.set(BLANK_IMAGE_RGBA, offset);
   return encodePng({ width: BLANK_IMAGE_SIZE, height: BLANK_IMAGE_SIZE, data });
-}
-
-function createFileName(name: string, format: CardFileFormat): string {
-  const safeName = name.replace(/[\s\\/:*?"<>|.]+/g, ' ');
-  return `${truncateText(safeName, MAX_FILE_NAME_LENGTH).trim() || 'character'}.${format}`;
 }

@@ -1,10 +1,5 @@
 import type { Message } from '../core';
-import {
-  purgeDeletedTerms,
-  runFileTransaction,
-  type FileStorage,
-  type SqlExecutor,
-} from '../database';
+import { runFileTransaction, startPurge, type FileStorage, type SqlExecutor } from '../database';
 import { deleteImageFiles } from '../images';
 import { findNewestLeafId } from './branch';
 import { chatTable, updateChat } from './chatTable';
@@ -26,8 +21,8 @@ export async function deleteMessages(
       await removeFromTree(transaction, message.id);
       await deleteImageFiles(transaction, await listUnsharedFiles(transaction, message));
     }
-    await purgeDeletedTerms(transaction, 'messageSearch');
   });
+  await startPurge(dependencies.database, 'messageSearch');
 }
 
 /** Deletes one row. When it ended the active branch, the chat shows its parent's newest branch. */

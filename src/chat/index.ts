@@ -40,3 +40,4 @@ export {
 export type { StreamedText, TurnContext, TurnEvent } from './turn/turnContext';
 export { listChatChanges } from './turn/turnMessages';
 export { getChatDetails, type ChatDetails } from './chatDetails';
+export * from './management';

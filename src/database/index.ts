@@ -10,4 +10,4 @@ export {
   type FileTransaction,
   type NewFile,
 } from './fileTransaction';
-export { purgeDeletedTerms } from './purgeDeletedTerms';
+export * from './purgeDeletedTerms';

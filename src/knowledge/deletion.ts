@@ -1,4 +1,4 @@
-import { purgeDeletedTerms } from '../database';
+import { startPurge } from '../database';
 import { listDocuments } from './documentQueries';
 import type { KnowledgeDependencies } from './knowledgeDependencies';
 import { runInterruptingTransaction } from './runInterruptingTransaction';
@@ -40,5 +40,5 @@ export async function deleteKnowledgeBases(
 
 async function purgeDeletedChunks({ database, vectorIndexCache }: KnowledgeDependencies) {
   vectorIndexCache.clear();
-  await purgeDeletedTerms(database, 'chunkSearch');
+  await startPurge(database, 'chunkSearch');
 }

@@ -1,4 +1,5 @@
 export * from './cjk';
+export * from './createFileName';
 export * from './decodeText';
 export * from './estimateTokens';
 export * from './searchTokens';

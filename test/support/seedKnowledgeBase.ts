@@ -1,5 +1,6 @@
 import { createPickedFile, type ScriptedFile } from '../../dev/node/scriptedDevice';
-import { createId, type KnowledgeBaseSettings } from '../../src/core';
+import type { KnowledgeBaseSettings } from '../../src/core';
+import { createFolder } from '../../src/folders';
 import { addDocuments, updateKnowledgeSettings } from '../../src/knowledge';
 import type { Services } from '../../src/services';
 
@@ -14,11 +15,7 @@ export async function seedKnowledgeBase(
   services: Services,
   { folderName = 'Flat move', settings = {}, files = [] }: KnowledgeBaseSeed = {}
 ): Promise<string> {
-  const folderId = createId();
-  await services.database.execute(
-    'INSERT INTO folders (id, name, sortOrder, isExpanded, updatedAt) VALUES (?, ?, 0, 1, ?)',
-    [folderId, folderName, Date.now()]
-  );
+  const folderId = await createFolder(services.database, folderName);
   await updateKnowledgeSettings(services, folderId, settings);
   await indexFiles(services, folderId, files);
   return folderId;

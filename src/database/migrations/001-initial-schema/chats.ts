@@ -20,7 +20,9 @@ export const chatSchema = [
     updatedAt INTEGER NOT NULL,
     draftText TEXT NOT NULL
   )`,
-  'CREATE INDEX chatsByFolder ON chats (folderId, isPinned, lastMessageAt)',
+  'CREATE INDEX chatsByFolder ON chats (folderId)',
+  `CREATE INDEX listedChats ON chats (folderId, isPinned, coalesce(lastMessageAt, createdAt))
+    WHERE lastMessageAt IS NOT NULL OR draftText != ''`,
   'CREATE INDEX unusedChats ON chats (id) WHERE lastMessageAt IS NULL',
   'CREATE INDEX chatsByCharacter ON chats (characterId)',
 
