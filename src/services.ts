@@ -1,3 +1,4 @@
+import { finishPendingErase } from './backup';
 import { createChatTurns, deleteUnusedChats, recoverTurns } from './chat';
 import { createEmitter, TEMPORARY_DIRECTORY, type DataChange, type RequestLogEntry } from './core';
 import {
@@ -25,6 +26,7 @@ export type Services = ReturnType<typeof assembleServices>;
 
 /** Opens the stored data and cleans up after the previous run. */
 export async function createServices(platform: Platform): Promise<Services> {
+  await finishPendingErase(platform);
   await deleteLeftoverSecrets(platform);
   const settings = await loadSettingsStore(platform.settingsStorage);
   const database = await openDatabase(platform.database);
