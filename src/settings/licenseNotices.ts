@@ -16,7 +16,7 @@ export interface NoticeFile {
 
 /** The file is about 450 KB, so it is evaluated only on demand. `npm run licenses` generates it. */
 export async function loadLicenseNotices(): Promise<LicenseNotice[]> {
-  const { notices, texts }: NoticeFile = (await import('../../assets/licenses/notices.json'))
-    .default;
+  const { noticeFile } = await import('./noticeFile');
+  const { notices, texts }: NoticeFile = noticeFile;
   return notices.map(({ textIndex, ...notice }) => ({ ...notice, text: texts[textIndex] ?? '' }));
 }

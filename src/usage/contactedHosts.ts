@@ -1,6 +1,7 @@
 import type { SqlExecutor } from '../database';
 import { getHost } from '../http';
 import { getPeriodStart, type Period } from './periods';
+import { IS_FAILED_SQL } from './requestLog';
 
 /** A host that is in the user's settings now. */
 export type ConfiguredHost =
@@ -10,7 +11,6 @@ export type ConfiguredHost =
 interface OriginTotals {
   origin: string;
   requestCount: number;
-  /** Requests that got an error status or no response. */
   failureCount: number;
   byteCount: number;
 }
@@ -29,7 +29,7 @@ export async function listContactedHosts(
 ): Promise<ContactedHost[]> {
   const rows = await executor.selectAll<OriginTotals>(
     `SELECT origin, count(*) AS requestCount, sum(byteCount) AS byteCount,
-       sum(status IS NULL OR status >= 400) AS failureCount
+       sum(${IS_FAILED_SQL}) AS failureCount
      FROM requestLogEntries WHERE createdAt >= ?
      GROUP BY origin ORDER BY requestCount DESC, origin`,
     [getPeriodStart(period, Date.now())]

@@ -7,7 +7,8 @@ export {
   deleteExpiredRequests,
   listRequests,
   logRequest,
+  type LoggedRequest,
   type RequestFilter,
 } from './requestLog';
-export { calculateCostUsd, recordUsage, type TokenUsage, type UsageRecord } from './usageRecords';
+export { calculateCostUsd, recordUsage, type TokenUsage } from './usageRecords';
 export { getUsageReport, type UsageReport } from './usageReport';

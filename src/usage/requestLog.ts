@@ -3,8 +3,14 @@ import type { SqlExecutor } from '../database';
 
 const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
+// A key check sends an invalid body on purpose, and a tool connection probes for the server's
+// protocol, so for those purposes 400, 405 and 422 are expected responses.
+export const IS_FAILED_SQL = `(status IS NULL OR (status >= 400
+  AND NOT (purpose IN ('key_check', 'tool_connection') AND status IN (400, 405, 422))))`;
+
 export interface LoggedRequest extends RequestLogEntry {
   rowNumber: number;
+  isFailed: boolean;
 }
 
 export interface RequestFilter {
@@ -22,15 +28,17 @@ export async function logRequest(executor: SqlExecutor, entry: RequestLogEntry):
 }
 
 /** Returns the newest request first. */
-export function listRequests(
+export async function listRequests(
   executor: SqlExecutor,
   { origin, limit }: RequestFilter
 ): Promise<LoggedRequest[]> {
-  return executor.selectAll<LoggedRequest>(
-    `SELECT * FROM requestLogEntries ${origin ? 'WHERE origin = ?' : ''}
+  const rows = await executor.selectAll<Omit<LoggedRequest, 'isFailed'> & { isFailed: number }>(
+    `SELECT *, ${IS_FAILED_SQL} AS isFailed
+     FROM requestLogEntries ${origin ? 'WHERE origin = ?' : ''}
      ORDER BY createdAt DESC, rowNumber DESC LIMIT ?`,
     origin ? [origin, limit] : [limit]
   );
+  return rows.map(row => ({ ...row, isFailed: row.isFailed === 1 }));
 }
 
 export async function clearRequestLog(executor: SqlExecutor): Promise<void> {

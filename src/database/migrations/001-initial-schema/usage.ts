@@ -24,5 +24,6 @@ export const usageSchema = [
   )`,
   'CREATE INDEX requestLogEntriesByTime ON requestLogEntries (createdAt)',
   // Covers the totals per origin, which therefore need no sort and no table lookup.
-  'CREATE INDEX requestLogEntriesByOrigin ON requestLogEntries (origin, createdAt, status, byteCount)',
+  `CREATE INDEX requestLogEntriesByOrigin
+    ON requestLogEntries (origin, createdAt, purpose, status, byteCount)`,
 ];

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { Badge, ListItem } from '../../../components';
-import type { RequestLogEntry } from '../../../core';
 import { getHost, isSuccessStatus } from '../../../http';
 import { useFormatters } from '../../../i18n';
 import { joinCaption } from '../../../text';
 import type { Tone } from '../../../theme';
+import type { LoggedRequest } from '../../../usage';
 
-export function RequestRow({ request }: { request: RequestLogEntry }) {
+export function RequestRow({ request }: { request: LoggedRequest }) {
   const { origin, purpose, status, durationMs, createdAt } = request;
   const { t } = useTranslation('usage', { keyPrefix: 'network' });
   const { formatDate, formatDuration, formatTime } = useFormatters();
@@ -22,13 +22,13 @@ export function RequestRow({ request }: { request: RequestLogEntry }) {
         formatDuration(durationMs),
       ])}
       trailing={
-        <Badge label={status?.toString() ?? t('noResponse')} tone={getStatusTone(status)} />
+        <Badge label={status?.toString() ?? t('noResponse')} tone={getStatusTone(request)} />
       }
     />
   );
 }
 
-function getStatusTone(status: number | null): Tone {
-  if (status === null || status >= 400) return 'error';
-  return isSuccessStatus(status) ? 'success' : 'neutral';
+function getStatusTone({ isFailed, status }: LoggedRequest): Tone {
+  if (isFailed) return 'error';
+  return status !== null && isSuccessStatus(status) ? 'success' : 'neutral';
 }
