@@ -16,6 +16,8 @@ import {
 import { useAppNavigation } from '../../navigation/routes';
 import { useListProvidersQuery } from '../../state/providersApi';
 import { useListToolServersQuery } from '../../state/toolsApi';
+import { BackupRows } from '../backup/BackupRows';
+import { EraseDataRow } from '../backup/EraseDataRow';
 import { NetworkActivityRow } from '../usage/network/NetworkActivityRow';
 import { UsageRow } from '../usage/UsageRow';
 import { ConnectionsRow } from './ConnectionsRow';
@@ -62,6 +64,7 @@ export function SettingsScreen() {
           <ListGroup>
             <NetworkActivityRow />
             <UsageRow />
+            <BackupRows />
           </ListGroup>
           <Footnote>{t('systemBackupNote')}</Footnote>
         </Section>
@@ -73,6 +76,7 @@ export function SettingsScreen() {
             onPress={() => navigation.navigate('About')}
           />
         </ListGroup>
+        <EraseDataRow />
         <Footnote centered>{t('footer', { version })}</Footnote>
       </ScreenScrollView>
     </Screen>
