@@ -1,30 +1,26 @@
 import { useTranslation } from 'react-i18next';
-import { Image } from 'react-native';
 
-import { useServices } from '../../state/hooks';
-import { createStyles } from '../../theme';
+import { useAppNavigation } from '../../navigation/routes';
+import { ThumbnailButton } from '../images/Thumbnail';
 
 interface PhotoThumbnailProps {
   path: string;
-  index: number;
-  size: number;
+  /** All the photos of the message, which the viewer pages through. */
+  paths: string[];
+  onLongPress: () => void;
 }
 
-export function PhotoThumbnail({ path, index, size }: PhotoThumbnailProps) {
+export function PhotoThumbnail({ path, paths, onLongPress }: PhotoThumbnailProps) {
   const { t } = useTranslation('chat');
-  const styles = useStyles();
-  const { fileSystem } = useServices();
+  const navigation = useAppNavigation();
+  const size = paths.length === 1 ? 180 : 88;
   return (
-    <Image
-      accessible
-      accessibilityLabel={t('composer.photo', { number: index + 1 })}
-      source={{ uri: fileSystem.getFileUri(path) }}
-      resizeMethod="resize"
-      style={[styles.image, { width: size, height: size }]}
+    <ThumbnailButton
+      path={path}
+      label={t('composer.photo', { number: paths.indexOf(path) + 1 })}
+      onPress={() => navigation.navigate('ImageViewer', { path, paths })}
+      onLongPress={onLongPress}
+      style={{ width: size, height: size }}
     />
   );
 }
-
-const useStyles = createStyles(({ colors, radius }) => ({
-  image: { borderRadius: radius.card, backgroundColor: colors.surfaceVariant },
-}));

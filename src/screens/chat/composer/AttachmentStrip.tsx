@@ -4,7 +4,7 @@ import { Pressable, ScrollView, View } from 'react-native';
 
 import { Icon } from '../../../components';
 import { createStyles } from '../../../theme';
-import { PhotoThumbnail } from '../PhotoThumbnail';
+import { Thumbnail } from '../../images/Thumbnail';
 
 interface AttachmentStripProps {
   imagePaths: string[];
@@ -30,7 +30,7 @@ export function AttachmentStrip({ imagePaths, onChange }: AttachmentStripProps) 
           onPress={() => onChange(imagePaths.toSpliced(index, 1))}
           style={({ pressed }) => pressed && styles.pressed}
         >
-          <PhotoThumbnail path={path} index={index} size={56} />
+          <Thumbnail path={path} style={styles.thumbnail} />
           <View style={styles.removeMark}>
             <Icon icon={X} size={12} color="background" />
           </View>
@@ -46,6 +46,7 @@ const useStyles = createStyles(({ colors, opacity, radius, spacing }) => ({
     paddingTop: spacing.rowPadding,
     paddingHorizontal: spacing.rowPadding,
   },
+  thumbnail: { width: 56, height: 56 },
   pressed: { opacity: opacity.pressed },
   removeMark: {
     position: 'absolute',

@@ -2,28 +2,34 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { isDraftEmpty, sendMessage, type ChatDetails } from '../../../chat';
+import { isDraftEmpty, sendImagePrompt, sendMessage, type ChatDetails } from '../../../chat';
 import { ComposerFrame } from '../../../components/composer/ComposerFrame';
 import { useServices } from '../../../state/hooks';
 import { createStyles } from '../../../theme';
+import { ImageOptionChips } from '../../images/ImageOptionChips';
+import { useImageOptions } from '../../images/useImageOptions';
 import { useChatActivity, useStartTurn } from '../turnHooks';
 import { AttachButton, type PhotoSource } from './AttachButton';
 import { AttachmentStrip } from './AttachmentStrip';
+import { ChipRow } from './ChipRow';
 import { ComposerChips } from './ComposerChips';
 import { ModelMissingNotice, NoVisionNotice, PermissionNotice } from './notices';
 import { useDraft, useDraftPersistence } from './useDraft';
+import { useImageMode } from './useImageMode';
 
 interface ComposerProps extends ChatDetails {
   onOpenModelPicker: () => void;
 }
 
 export function Composer({ chat, model, provider, onOpenModelPicker }: ComposerProps) {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation(['chat', 'images']);
   const styles = useStyles();
   const { chatTurns } = useServices();
   const activity = useChatActivity(chat.id);
   const startTurn = useStartTurn(chat.id);
   const { draft, updateDraft } = useDraft(chat);
+  const { isImageMode, modeChips } = useImageMode(chat.id);
+  const imageRequest = useImageOptions().createRequest(draft.text);
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
   useDraftPersistence(chat, draft.text);
 
@@ -31,35 +37,56 @@ export function Composer({ chat, model, provider, onOpenModelPicker }: ComposerP
   const setImagePaths = (imagePaths: string[]) => updateDraft({ imagePaths });
   const clearDraft = () => updateDraft({ text: '', imagePaths: [] });
 
+  // Attached photos stay in the draft for the next text message.
+  function sendPrompt() {
+    if (!imageRequest) return;
+    startTurn(turn => sendImagePrompt(turn, imageRequest, () => updateDraft({ text: '' })));
+  }
+
+  // Both modes use one frame, so that switching keeps the input focused.
+  const imageModeProps = {
+    label: t('images:composer.placeholder'),
+    canSend: imageRequest !== null,
+    onSend: sendPrompt,
+    children: <ImageOptionChips leadingChips={modeChips} />,
+  };
+  const textModeProps = {
+    label: t('composer.placeholder'),
+    canSend: !!model && !lacksVision && !isDraftEmpty(draft),
+    onSend: () => startTurn(turn => sendMessage(turn, draft, clearDraft)),
+    header: <AttachmentStrip imagePaths={draft.imagePaths} onChange={setImagePaths} />,
+    leadingButton: (
+      <AttachButton
+        imagePaths={draft.imagePaths}
+        onChange={setImagePaths}
+        onDenied={setDeniedSource}
+      />
+    ),
+    children:
+      model && provider ? (
+        <ComposerChips chat={chat} model={model} provider={provider} trailingChips={modeChips} />
+      ) : (
+        <ChipRow chips={modeChips} />
+      ),
+  };
+
   return (
     <View style={styles.container}>
       {deniedSource && (
-        <PermissionNotice source={deniedSource} onDismiss={() => setDeniedSource(null)} />
+        <PermissionNotice permission={deniedSource} onDismiss={() => setDeniedSource(null)} />
       )}
-      {!model && <ModelMissingNotice onChooseModel={onOpenModelPicker} />}
-      {model && lacksVision && (
+      {!isImageMode && !model && <ModelMissingNotice onChooseModel={onOpenModelPicker} />}
+      {!isImageMode && model && lacksVision && (
         <NoVisionNotice modelName={model.displayName} onChooseModel={onOpenModelPicker} />
       )}
       <ComposerFrame
-        label={t('composer.placeholder')}
-        placeholder={t(
-          activity === 'awaiting_approval' ? 'composer.awaitingApproval' : 'composer.placeholder'
-        )}
+        {...(isImageMode ? imageModeProps : textModeProps)}
+        placeholder={activity === 'awaiting_approval' ? t('composer.awaitingApproval') : undefined}
         text={draft.text}
         onChangeText={text => updateDraft({ text })}
-        canSend={!!model && !lacksVision && !isDraftEmpty(draft)}
-        onSend={() => startTurn(turn => sendMessage(turn, draft, clearDraft))}
         isRunning={activity !== 'idle'}
         onStop={() => chatTurns.stopTurn(chat.id)}
-        header={<AttachmentStrip imagePaths={draft.imagePaths} onChange={setImagePaths} />}
-      >
-        <AttachButton
-          imagePaths={draft.imagePaths}
-          onChange={setImagePaths}
-          onDenied={setDeniedSource}
-        />
-        {model && provider && <ComposerChips chat={chat} model={model} provider={provider} />}
-      </ComposerFrame>
+      />
     </View>
   );
 }

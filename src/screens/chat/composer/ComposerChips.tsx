@@ -17,12 +17,14 @@ interface ComposerChipsProps {
   chat: Chat;
   model: Model;
   provider: Provider;
+  trailingChips: RowChip[];
 }
 
 export const ComposerChips = memo(function ComposerChips({
   chat,
   model,
   provider,
+  trailingChips,
 }: ComposerChipsProps) {
   const { t } = useTranslation('chat');
   const navigation = useAppNavigation();
@@ -104,5 +106,5 @@ export const ComposerChips = memo(function ComposerChips({
       ),
     },
   ];
-  return <ChipRow chips={chips.filter(chip => chip !== false)} />;
+  return <ChipRow chips={[...chips.filter(chip => chip !== false), ...trailingChips]} />;
 });

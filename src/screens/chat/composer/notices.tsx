@@ -6,10 +6,10 @@ import { Banner } from '../../../components';
 import type { PhotoSource } from './AttachButton';
 
 export function PermissionNotice({
-  source,
+  permission,
   onDismiss,
 }: {
-  source: PhotoSource;
+  permission: PhotoSource | 'saving';
   onDismiss: () => void;
 }) {
   const { t } = useTranslation('chat');
@@ -17,8 +17,8 @@ export function PermissionNotice({
     <Banner
       tone="neutral"
       icon={ImageOff}
-      title={t(`notices.${source}.title`)}
-      description={t(`notices.${source}.description`)}
+      title={t(`notices.${permission}.title`)}
+      description={t(`notices.${permission}.description`)}
       actions={[{ label: t('notices.openSettings'), onPress: () => Linking.openSettings() }]}
       onDismiss={onDismiss}
     />

@@ -50,6 +50,7 @@ export function MessageOverlays({
   const isBusy = useChatActivity(chatId) !== 'idle';
   const { showError } = useSnackbar();
   const [deleteMessages] = useDeleteMessagesMutation();
+  const isImageReply = message.role === 'assistant' && message.imageRequest !== null;
   const closeOverlay = () => onChangeOverlay(null);
   const getOverlayProps = (name: MessageOverlay) => ({
     visible: overlay === name,
@@ -84,7 +85,7 @@ export function MessageOverlays({
           <ListItem
             icon={Pencil}
             title={t('common:edit')}
-            disabled={isBusy}
+            disabled={isBusy || isImageReply}
             onPress={() => onChangeOverlay('editor')}
           />
           {onRegenerate && (
@@ -124,7 +125,7 @@ export function MessageOverlays({
       <ModelPickerSheet
         {...getOverlayProps('modelPicker')}
         title={t('actions.regenerateWith')}
-        capability="chat"
+        capability={message.imageRequest ? 'image' : 'chat'}
         selectedModelId={message.modelId}
         onSelect={model => onRegenerate?.(model.id)}
       />

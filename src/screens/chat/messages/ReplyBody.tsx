@@ -10,6 +10,7 @@ import { SourceSheet } from '../../knowledge/SourceSheet';
 import { useMessageList } from '../list/messageListContext';
 import { useDisplayText, useMessage } from './messageHooks';
 import { ReplyActivity } from './ReplyActivity';
+import { ReplyImages } from './ReplyImages';
 import { WebSourceChips } from './WebSourceChips';
 
 /** The only component that subscribes to streamed text, so a delta renders nothing outside it. */
@@ -17,6 +18,8 @@ export function ReplyBody({ messageId, isFirstStep }: { messageId: string; isFir
   const { chatId } = useMessageList();
   const message = useMessage(messageId);
   const streamedText = useAppSelector(state => selectStreamedText(state, chatId, messageId));
+  if (message?.imageRequest)
+    return <ReplyImages message={message} request={message.imageRequest} />;
   return (
     message && <ReplyContent message={{ ...message, ...streamedText }} isFirstStep={isFirstStep} />
   );

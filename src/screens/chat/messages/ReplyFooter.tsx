@@ -15,6 +15,7 @@ import {
 } from '../../../chat';
 import { IconButton } from '../../../components';
 import type { Message } from '../../../core';
+import { useMessageList } from '../list/messageListContext';
 import { useChatActivity, useStartTurn } from '../turnHooks';
 import { useCopyText } from '../useCopyText';
 import { BranchSwitcher } from './BranchSwitcher';
@@ -35,11 +36,12 @@ export function ReplyFooter({ group, message, isLast, isStopped }: ReplyFooterPr
   const { t } = useTranslation(['chat', 'common']);
   const text = useDisplayText(message);
   const copyText = useCopyText();
+  const { openModelPicker } = useMessageList();
   const startTurn = useStartTurn(message.chatId);
   const isBusy = useChatActivity(message.chatId) !== 'idle';
   const [overlay, setOverlay] = useState<MessageOverlay | null>(null);
   const [firstEntry] = group;
-  const isGreeting = firstEntry.parentId === null;
+  const isGreeting = firstEntry.parentId === null && !message.imageRequest;
 
   function regenerate(modelId?: string) {
     startTurn(turn => regenerateReply(turn, firstEntry.id, modelId));
@@ -54,7 +56,11 @@ export function ReplyFooter({ group, message, isLast, isStopped }: ReplyFooterPr
   const buttonProps = { size: 18, color: 'textTertiary' } as const;
   return (
     <>
-      <ReplyNotice message={message} onContinue={isLast ? resumeReply : undefined} />
+      <ReplyNotice
+        message={message}
+        onContinue={isLast ? resumeReply : undefined}
+        onSwitchModel={message.imageRequest ? () => setOverlay('modelPicker') : openModelPicker}
+      />
       <View>
         <View style={styles.actions}>
           {text !== '' && (

@@ -1,4 +1,3 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import Info from 'lucide-react-native/icons/info';
 import Scissors from 'lucide-react-native/icons/scissors';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -6,25 +5,23 @@ import { useTranslation } from 'react-i18next';
 
 import { retryReply } from '../../../chat';
 import { Banner, ErrorBanner, Footnote } from '../../../components';
-import type { ErrorCode, ErrorInfo, Message } from '../../../core';
+import type { ErrorInfo, Message } from '../../../core';
 import { useTranslateError } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/routes';
-import { useFindModelQuery } from '../../../state/providersApi';
-import { useMessageList } from '../list/messageListContext';
+import { useDescribeBatchError } from '../../images/imageTexts';
 import { useStartTurn } from '../turnHooks';
+import { useEditProviderAction } from './useEditProviderAction';
 
-const keyErrorCodes: ErrorCode[] = ['key_rejected', 'key_missing'];
-
-/** Says why a reply is not what the user asked for, and offers the next step. */
-export function ReplyNotice({
-  message,
-  onContinue,
-}: {
+interface ReplyNoticeProps {
   message: Message;
   onContinue?: () => void;
-}) {
+  onSwitchModel: () => void;
+}
+
+/** Says why a reply is not what the user asked for, and offers the next step. */
+export function ReplyNotice({ message, onContinue, onSwitchModel }: ReplyNoticeProps) {
   const { t } = useTranslation('chat');
-  if (message.error) return <ReplyError message={message} error={message.error} />;
+  if (message.error)
+    return <ReplyError message={message} error={message.error} onSwitchModel={onSwitchModel} />;
   if (message.finishReason === 'length') {
     return (
       <Banner
@@ -55,26 +52,28 @@ export function ReplyNotice({
   );
 }
 
-function ReplyError({ message, error }: { message: Message; error: ErrorInfo }) {
+function ReplyError({ message, error, onSwitchModel }: ReplyNoticeProps & { error: ErrorInfo }) {
   const { t } = useTranslation('chat');
-  const navigation = useAppNavigation();
-  const { openModelPicker } = useMessageList();
   const startTurn = useStartTurn(message.chatId);
-  const { description } = useTranslateError()(error);
-  const providerId = useFindModelQuery(message.modelId ?? skipToken).data?.provider.id;
+  const translateError = useTranslateError();
+  const describeBatchError = useDescribeBatchError();
+  const nextStep = useEditProviderAction(error, message.modelId) ?? {
+    label: t('switchModel'),
+    onPress: onSwitchModel,
+  };
 
-  const nextStep =
-    providerId && keyErrorCodes.includes(error.code)
-      ? {
-          label: t('editProvider'),
-          onPress: () => navigation.navigate('ProviderEditor', { providerId }),
-        }
-      : { label: t('switchModel'), onPress: openModelPicker };
+  function describeError() {
+    const { content, images, imageRequest } = message;
+    if (imageRequest) return describeBatchError(error, imageRequest, images.length);
+    const { description } = translateError(error);
+    return content ? t('reply.partialTextSaved', { description }) : description;
+  }
+
   return (
     <ErrorBanner
       error={error}
       icon={error.code === 'connection_lost' ? WifiOff : undefined}
-      description={message.content ? t('reply.partialTextSaved', { description }) : description}
+      description={describeError()}
       onRetry={() => startTurn(turn => retryReply(turn, message.id))}
       actions={[nextStep]}
     />

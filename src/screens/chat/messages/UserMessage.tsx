@@ -41,31 +41,31 @@ function Bubble({ message }: { message: Message }) {
 
   return (
     <>
-      <Pressable
-        role="button"
-        accessibilityHint={t('actions.openHint')}
-        onPress={openMenu}
-        onLongPress={openMenu}
-        style={({ pressed }) => [styles.content, pressed && styles.pressed]}
-      >
+      <View style={styles.content}>
         {message.images.length > 0 && (
           <View style={styles.photos}>
-            {message.images.map((path, index) => (
+            {message.images.map(path => (
               <PhotoThumbnail
                 key={path}
                 path={path}
-                index={index}
-                size={message.images.length === 1 ? 180 : 88}
+                paths={message.images}
+                onLongPress={openMenu}
               />
             ))}
           </View>
         )}
         {text !== '' && (
-          <View style={styles.bubble}>
+          <Pressable
+            role="button"
+            accessibilityHint={t('actions.openHint')}
+            onPress={openMenu}
+            onLongPress={openMenu}
+            style={({ pressed }) => [styles.bubble, pressed && styles.pressed]}
+          >
             <Text variant="bodyLarge">{text}</Text>
-          </View>
+          </Pressable>
         )}
-      </Pressable>
+      </View>
       <MessageOverlays
         message={message}
         messageIds={[message.id]}

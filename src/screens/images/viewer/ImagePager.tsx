@@ -73,8 +73,6 @@ function Page({ path, label, index, isCurrent, width, position, zoom }: PageProp
         accessibilityLabel={label}
         source={{ uri: fileSystem.getFileUri(path) }}
         resizeMode="contain"
-        // By default Android decodes a local file at the view's size, which blurs a zoomed image.
-        resizeMethod="scale"
         style={styles.image}
       />
     </Animated.View>
@@ -98,5 +96,13 @@ function useAspectRatio(path: string | undefined): number {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
-  image: { flex: 1 },
+  // Both platforms decode a file at its view's size. A view of twice the size keeps detail for zoom.
+  image: {
+    position: 'absolute',
+    width: '200%',
+    height: '200%',
+    left: '-50%',
+    top: '-50%',
+    transform: [{ scale: 0.5 }],
+  },
 });

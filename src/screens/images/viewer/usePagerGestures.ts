@@ -68,9 +68,7 @@ export function usePagerGestures({ paths, index, onChangeIndex }: PagerState, la
       'worklet';
       const nextZoom =
         zoom.get().scale > 1 ? NO_ZOOM : scaleZoom(NO_ZOOM, DOUBLE_TAP_SCALE, { x, y }, layout);
-      // Reanimated animates an object by mutating it, so the current value must not be `NO_ZOOM`.
-      zoom.set({ ...zoom.get() });
-      zoom.set(withTiming({ ...nextZoom }, { duration }));
+      zoom.set(withTiming(nextZoom, { duration }));
     },
   });
 

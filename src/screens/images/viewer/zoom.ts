@@ -3,15 +3,13 @@ export interface Size {
   height: number;
 }
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
 
 /** `x` and `y` are the offset of the image's centre from the frame's centre. */
-export interface Zoom extends Point {
-  scale: number;
-}
+export type Zoom = Record<'scale' | 'x' | 'y', number>;
 
 /** At scale 1, an image with `aspectRatio` is fitted inside `frame`. */
 export interface ZoomLayout {
