@@ -1,4 +1,4 @@
-import { countChatsByFolder, listFolderChats, type ChatSummary } from '../chat/management';
+import { countChatsByFolder, listFolderChats, type ChatSummary } from '../chat';
 import type { SqlExecutor } from '../database';
 import { listFolderNodes, type FolderNode } from './folderTree';
 

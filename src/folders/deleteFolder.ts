@@ -1,5 +1,4 @@
-import type { ChatTurns } from '../chat';
-import { countChatsByFolder, deleteChats } from '../chat/management';
+import { countChatsByFolder, deleteChats, type ChatTurns } from '../chat';
 import type { SqlExecutor } from '../database';
 import { deleteKnowledgeBases, type KnowledgeDependencies } from '../knowledge';
 import { listSubtreeIds } from './folderTable';

@@ -1,9 +1,4 @@
-import {
-  deleteChats,
-  duplicateChat,
-  findLastUsedModelId,
-  getChatSummary,
-} from '../chat/management';
+import { deleteChats, duplicateChat, findLastUsedModelId, getChatSummary } from '../chat';
 import type { Chat, Folder } from '../core';
 import {
   countFolderContents,

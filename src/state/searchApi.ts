@@ -1,4 +1,4 @@
-import { listChatSummaries, type CountedChatSummary } from '../chat/management';
+import { listChatSummaries, type CountedChatSummary } from '../chat';
 import { searchMessages, searchTitles, type MessageMatch } from '../search';
 import type { Services } from '../services';
 import { api, createQueryFn } from './api';

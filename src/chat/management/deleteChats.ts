@@ -1,4 +1,4 @@
-import { purgeDeletedTerms, runFileTransaction, type FileStorage } from '../../database';
+import { runFileTransaction, startPurge, type FileStorage } from '../../database';
 import { getChatDirectory } from '../chatTable';
 import type { ChatTurns } from '../turn/chatTurns';
 
@@ -23,6 +23,6 @@ export async function deleteChats(
     );
     await transaction.deleteAfterCommit(chatIds.map(getChatDirectory));
   });
-  await purgeDeletedTerms(database, 'chatSearch');
-  await purgeDeletedTerms(database, 'messageSearch');
+  await startPurge(database, 'chatSearch');
+  await startPurge(database, 'messageSearch');
 }

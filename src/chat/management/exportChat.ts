@@ -1,7 +1,7 @@
 import { createTemporaryPath, type Chat } from '../../core';
 import type { FileStorage, SqlExecutor } from '../../database';
 import type { ShareSheet } from '../../platform';
-import { createFileName } from '../../text/createFileName';
+import { createFileName } from '../../text';
 import { chatTable } from '../chatTable';
 import type { ChatSetupDependencies } from '../context/chatSetup';
 import { messageTable } from '../messageTable';

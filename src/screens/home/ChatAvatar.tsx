@@ -1,6 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import type { ChatSummary } from '../../chat/management';
+import type { ChatSummary } from '../../chat';
 import { IconTile, MonogramTile } from '../../components';
 import { CharacterAvatar } from '../characters/CharacterAvatar';
 import { useChatCharacter } from './homeHooks';

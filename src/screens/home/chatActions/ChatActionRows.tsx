@@ -6,7 +6,7 @@ import PinOff from 'lucide-react-native/icons/pin-off';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
-import type { ChatSummary } from '../../../chat/management';
+import type { ChatSummary } from '../../../chat';
 import { Banner, DeleteRow, ListGroup, ListItem, Spinner, useSnackbar } from '../../../components';
 import { useDeleteChatMutation, useDuplicateChatMutation } from '../../../state/homeApi';
 import { useChangeChat } from '../../chat/useChangeChat';

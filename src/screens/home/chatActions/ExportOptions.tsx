@@ -3,7 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { exportChat, type ChatFileFormat } from '../../../chat/management';
+import { exportChat, type ChatFileFormat } from '../../../chat';
 import { Footnote, ListGroup, ListItem, Spinner, useSnackbar } from '../../../components';
 import { useServices } from '../../../state/hooks';
 

@@ -2,7 +2,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { suggestTitle, type CountedChatSummary } from '../../../chat/management';
+import { suggestTitle, type CountedChatSummary } from '../../../chat';
 import { Button, ErrorBanner, Footnote, TextPromptDialog } from '../../../components';
 import { useUpdateChatMutation } from '../../../state/chatApi';
 import { useServices } from '../../../state/hooks';

@@ -4,7 +4,7 @@ import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { CountedChatSummary } from '../../../chat/management';
+import type { CountedChatSummary } from '../../../chat';
 import { Icon, ListItem, Text } from '../../../components';
 import { useFormatters } from '../../../i18n';
 import { toPlainText } from '../../../markdown';

@@ -2,7 +2,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useTranslation } from 'react-i18next';
 
-import type { ChatSummary } from '../../../chat/management';
+import type { ChatSummary } from '../../../chat';
 import { Icon, ListItem, Spinner, Text } from '../../../components';
 import { useFormatters } from '../../../i18n';
 import { toPlainText } from '../../../markdown';

@@ -1,0 +1,35 @@
+import { expect, test } from './fixtures';
+
+test('a fresh install adds a provider, streams a reply and keeps it after a relaunch', async ({
+  page,
+  openApp,
+  fakeServers: { providerServer },
+}) => {
+  const pressButton = (name: string) => page.getByRole('button', { name }).click();
+  await openApp();
+
+  await pressButton('Add a provider');
+  await pressButton('Custom endpoint');
+  await page.getByRole('textbox', { name: 'Display name' }).fill('Work gateway');
+  await page.getByRole('textbox', { name: 'Base URL' }).fill(providerServer.baseUrl);
+  await page.getByLabel('API key', { exact: true }).fill(providerServer.apiKey);
+  await pressButton('Test and fetch models');
+  await expect(page.getByText('Connected', { exact: true })).toBeVisible();
+  await pressButton('Save');
+
+  await pressButton('New chat');
+  await pressButton('Start chat');
+  const heldReply = providerServer.holdReply({ content: 'First half.' });
+  await page.getByRole('textbox', { name: 'Message' }).fill('Hello there');
+  await pressButton('Send');
+  await expect(page.getByText('First half.')).toBeVisible();
+  await heldReply.sendContent(' Second half.');
+  await heldReply.release();
+  await page.getByRole('button', { name: 'Regenerate' }).waitFor();
+
+  await page.reload();
+  await pressButton('Hello there');
+
+  await page.getByRole('button', { name: 'Regenerate' }).waitFor();
+  await expect(page.getByText('First half. Second half.').filter({ visible: true })).toHaveCount(1);
+});
