@@ -21,7 +21,7 @@ async function addProvider({ baseUrl, apiKey }: FakeProvider) {
 
 async function sendFirstMessage(text: string) {
   await pressButton(user, 'New chat');
-  await user.press(await screen.findByText('Demo Chat'));
+  await pressButton(user, 'Start chat');
   await fillField(user, 'Message', text);
   await pressButton(user, 'Send');
 }
