@@ -100,7 +100,8 @@ async function openFileReader(filePath: string): Promise<BlobReader> {
 
 function createFileStream(filePath: string): WritableStream {
   fs.mkdirSync(dirname(filePath), { recursive: true });
-  return Writable.toWeb(fs.createWriteStream(filePath));
+  // An asynchronous open could create the file after the operation has failed.
+  return Writable.toWeb(fs.createWriteStream(filePath, { fd: fs.openSync(filePath, 'w') }));
 }
 
 function toArchiveEntry(entry: Entry): ArchiveEntry {
