@@ -51,6 +51,13 @@ test('does not search tool results', async () => {
   expect(await searchTexts([{ role: 'tool', content: 'rent' }], 'rent')).toEqual([]);
 });
 
+test('does not find the greeting of a chat that was never used', async () => {
+  const database = await createTestDatabase();
+  await seedChat({ database }, { modelId: 'model', lastMessageAt: null, messages: ['Welcome'] });
+
+  expect(await searchMessages(database, 'welcome', 30)).toEqual([]);
+});
+
 test('finds a renamed chat only by its new title', async () => {
   const database = await createTestDatabase();
   const { chatId } = await seedChat({ database }, { modelId: 'model', title: 'Lisbon' });

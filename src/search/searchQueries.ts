@@ -34,7 +34,8 @@ export function searchMessages(
      FROM messageSearch
      JOIN messages ON messages.rowNumber = messageSearch.rowid
      JOIN chats ON chats.id = messages.chatId
-     WHERE messageSearch MATCH ? ORDER BY messageSearch.rowid DESC LIMIT ?`,
+     WHERE messageSearch MATCH ? AND lastMessageAt IS NOT NULL
+     ORDER BY messageSearch.rowid DESC LIMIT ?`,
     [buildMatchExpression(query), limit]
   );
 }

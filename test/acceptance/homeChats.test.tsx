@@ -66,6 +66,17 @@ describe('a new chat', () => {
     );
   });
 
+  test('leads to Providers when there is no chat model', async () => {
+    const { user, services } = await renderHome();
+    await services.database.execute('DELETE FROM models');
+
+    await pressButton(user, 'New chat');
+    await pressButton(user, 'Choose a model');
+    await pressButton(user, /providers/i);
+
+    expect(await screen.findByRole('heading', { name: 'Providers' })).toBeOnTheScreen();
+  });
+
   test('is not listed when it was never used', async () => {
     const { user } = await renderHome();
 
@@ -148,6 +159,17 @@ describe('a long press', () => {
 
     await expectTexts(/^(Lease|Porto)$/, ['Lease']);
   });
+});
+
+test('deleting a chat from its header returns to the list', async () => {
+  const { user } = await renderTwoChats();
+  await pressButton(user, 'Porto');
+
+  await pressButton(user, 'Chat actions');
+  await pressButton(user, 'Delete chat');
+  await pressButton(user, 'Delete');
+
+  await expectTexts(/^(Lease|Porto)$/, ['Lease']);
 });
 
 describe('search', () => {

@@ -48,7 +48,7 @@ export const sampleChats: SampleChat[] = [
     title: 'The night of the storm',
     characterName: 'Maren Holt',
     ageHours: 24,
-    texts: ['I follow her up the stairs.', 'Mind the third step, {{user}}, it’s loose.'],
+    texts: ['I follow her up the stairs.', 'Mind the third step, it’s loose.'],
   },
   {
     title: 'Three days in Porto',

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import Boxes from 'lucide-react-native/icons/boxes';
 import Folder from 'lucide-react-native/icons/folder';
 import { useState } from 'react';
@@ -31,6 +32,8 @@ interface NewChatSheetProps extends OverlayProps {
 export function NewChatSheet({ visible, initialFolderId, onClose }: NewChatSheetProps) {
   const { t } = useTranslation('home');
   const navigation = useAppNavigation();
+  // The model picker can open Providers. The sheet then waits until the user returns.
+  const isFocused = useIsFocused();
   const { showError } = useSnackbar();
   const [createChat, { isLoading: isCreating }] = useCreateChatMutation();
   const [choices, setChoices] = useState<Partial<NewChat>>({});
@@ -57,7 +60,7 @@ export function NewChatSheet({ visible, initialFolderId, onClose }: NewChatSheet
   return (
     <>
       <BottomSheet
-        visible={visible && !isLoading}
+        visible={visible && isFocused && !isLoading}
         title={t('newChat')}
         onClose={closeSheet}
         footer={

@@ -62,7 +62,7 @@ const useStyles = createStyles(({ spacing }) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingTop: spacing.space4,
+    paddingVertical: spacing.space4,
     paddingHorizontal: spacing.screenMargin,
   },
   field: { flex: 1 },

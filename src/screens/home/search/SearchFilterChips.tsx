@@ -44,7 +44,7 @@ const useStyles = createStyles(({ spacing }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.space8,
-    paddingTop: spacing.space8,
+    paddingTop: spacing.space4,
     paddingHorizontal: spacing.screenMargin,
   },
 }));

@@ -4,8 +4,9 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Folder from 'lucide-react-native/icons/folder';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Icon, IconButton, ListItem, Text, useSnackbar } from '../../../components';
+import { Icon, IconButton, ListItem, RowDivider, Text, useSnackbar } from '../../../components';
 import type { FolderNode } from '../../../folders';
 import { useFormatters } from '../../../i18n';
 import { useSetFolderExpandedMutation } from '../../../state/homeApi';
@@ -29,37 +30,42 @@ export function FolderRow({ folder, chatCount, onToggled }: FolderRowProps) {
   const openActions = () => openOverlay({ type: 'folder_actions', folder });
 
   return (
-    <ListItem
-      leading={
-        <Indent depth={folder.ancestorIds.length}>
-          <Icon icon={isExpanded ? ChevronDown : ChevronRight} size={16} color="textTertiary" />
-          <Icon icon={isExpanded ? FolderOpen : Folder} />
-        </Indent>
-      }
-      title={name}
-      titleAccessory={
-        <Text variant="footnote" color="textTertiary">
-          {formatNumber(chatCount)}
-        </Text>
-      }
-      accessibilityLabel={t('folder.label', { name, count: chatCount })}
-      aria-expanded={isExpanded}
-      onPress={() =>
-        setFolderExpanded({ id, isExpanded: !isExpanded }).unwrap().then(onToggled, showError)
-      }
-      onLongPress={openActions}
-      control={
-        <>
-          <KnowledgeBadge folderId={id} />
-          <IconButton
-            icon={Ellipsis}
-            label={t('folder.actions', { name })}
-            size={18}
-            color="textTertiary"
-            onPress={openActions}
-          />
-        </>
-      }
-    />
+    <>
+      {folder.parentId === null && <RowDivider />}
+      <ListItem
+        leading={
+          <Indent depth={folder.ancestorIds.length}>
+            <Icon icon={isExpanded ? ChevronDown : ChevronRight} size={16} color="textTertiary" />
+            <Icon icon={isExpanded ? FolderOpen : Folder} />
+          </Indent>
+        }
+        title={name}
+        titleAccessory={
+          <Text variant="footnote" color="textTertiary" style={styles.count}>
+            {formatNumber(chatCount)}
+          </Text>
+        }
+        accessibilityLabel={t('folder.label', { name, count: chatCount })}
+        aria-expanded={isExpanded}
+        onPress={() =>
+          setFolderExpanded({ id, isExpanded: !isExpanded }).unwrap().then(onToggled, showError)
+        }
+        onLongPress={openActions}
+        control={
+          <>
+            <KnowledgeBadge folderId={id} />
+            <IconButton
+              icon={Ellipsis}
+              label={t('folder.actions', { name })}
+              size={18}
+              color="textTertiary"
+              onPress={openActions}
+            />
+          </>
+        }
+      />
+    </>
   );
 }
+
+const styles = StyleSheet.create({ count: { flexShrink: 0 } });

@@ -11,10 +11,17 @@ const MAX_LEVEL_COUNT = 6;
 export function Indent({ depth, children }: { depth: number; children: ReactNode }) {
   const fullWidthCount = Math.min(depth, FULL_WIDTH_LEVEL_COUNT);
   const deepCount = Math.min(depth, MAX_LEVEL_COUNT) - fullWidthCount;
-  const paddingLeft = fullWidthCount * LEVEL_WIDTH + deepCount * DEEP_LEVEL_WIDTH;
-  return <View style={[styles.icons, { paddingLeft }]}>{children}</View>;
+  const marginLeft = fullWidthCount * LEVEL_WIDTH + deepCount * DEEP_LEVEL_WIDTH;
+  return <View style={[styles.icons, { marginLeft }]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
-  icons: { flexDirection: 'row', alignItems: 'center', gap: 8, marginRight: -4 },
+  icons: {
+    minWidth: 20,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    marginRight: -4,
+  },
 });
