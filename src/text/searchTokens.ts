@@ -4,10 +4,7 @@ const accentPattern = /[\u0300-\u036f]/g;
 const wordPattern = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
 const cjkRunPattern = new RegExp(`[${CJK_RANGES}]+`, 'gu');
 const cjkStartPattern = new RegExp(`^[${CJK_RANGES}]`, 'u');
-const originalWordPattern = new RegExp(
-  `[${CJK_RANGES}]+|(?:(?![${CJK_RANGES}])[\\p{L}\\p{N}\\p{M}])+`,
-  'gu'
-);
+const scriptRunPattern = new RegExp(`[${CJK_RANGES}]+|[^${CJK_RANGES}]+`, 'gu');
 
 /** Removes differences of case, accents and character width. */
 export function foldText(text: string): string {
@@ -21,10 +18,9 @@ export function splitWords(text: string): string[] {
 
 /** As `splitWords`, but each word is as it was written, with its index in `text`. */
 export function locateWords(text: string): { word: string; index: number }[] {
-  return [...text.matchAll(originalWordPattern)].map(match => ({
-    word: match[0],
-    index: match.index,
-  }));
+  return [...text.matchAll(wordPattern)].flatMap(({ 0: letters, index }) =>
+    [...letters.matchAll(scriptRunPattern)].map(run => ({ word: run[0], index: index + run.index }))
+  );
 }
 
 export function isCjkWord(word: string): boolean {
