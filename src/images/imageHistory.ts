@@ -20,7 +20,7 @@ export interface HistorySummary {
   newestPath: string;
 }
 
-export interface ImageOverview {
+interface ImageOverview {
   batchImages: GeneratedImage[];
   /** Describes all other images, including those of chats. `null` when there are none. */
   earlierImages: HistorySummary | null;

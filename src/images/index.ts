@@ -8,7 +8,6 @@ export {
   type HistoryCursor,
   type HistoryPage,
   type HistorySummary,
-  type ImageOverview,
 } from './imageHistory';
 export {
   countMissingImages,

@@ -9,7 +9,7 @@ export const images = {
     title: 'Picture anything',
     description: 'Describe it and {{model}} will draw it. Your images are stored on this phone.',
     prompts: [
-      'A lighthouse at dusk, layered paper-cut',
+      'A paper-cut lighthouse at dusk',
       'Misty mountains in ink and wash',
       'A retro travel poster of the moon',
     ],
@@ -34,7 +34,7 @@ export const images = {
     generatingImage: 'Generating image {{number}}',
     progress: '{{savedCount}} of {{requestedCount}} ready',
     partial:
-      '{{savedCount}} of {{requestedCount}} images arrived, and Retry asks only for the rest. {{description}}',
+      '{{description}} {{savedCount}} of {{requestedCount}} images arrived, and Retry asks only for the rest.',
     editPrompt: 'Edit prompt',
     selectedCount: '{{number}} selected',
     allImages: 'All {{number}}',

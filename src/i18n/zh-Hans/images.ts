@@ -32,7 +32,7 @@ export const images: typeof english = {
     generatingImage: '正在生成图片 {{number}}',
     progress: '已完成 {{savedCount}}/{{requestedCount}}',
     partial:
-      '{{requestedCount}} 张图片中已生成 {{savedCount}} 张，重试只会请求其余的图片。{{description}}',
+      '{{description}}{{requestedCount}} 张图片中已生成 {{savedCount}} 张，重试只会请求其余的图片。',
     editPrompt: '修改提示词',
     selectedCount: '已选 {{number}} 张',
     allImages: '全部 {{number}} 张',

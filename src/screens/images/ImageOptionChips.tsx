@@ -27,10 +27,10 @@ export function ImageOptionChips({ leadingChips = [] }: { leadingChips?: RowChip
   const [openSheet, setOpenSheet] = useState<OptionName | null>(null);
   if (!model) return null;
 
-  const getChipProps = (name: OptionName, value: string) => ({
+  const getChipProps = (name: OptionName, value: string, isCompact: boolean) => ({
     label: value,
     accessibilityLabel: t('composer.chipLabel', { name: t(`composer.${name}`), value }),
-    trailingIcon: ChevronDown,
+    trailingIcon: isCompact ? undefined : ChevronDown,
     onPress: () => setOpenSheet(name),
   });
   const getSheetProps = (name: OptionName) => ({
@@ -50,7 +50,7 @@ export function ImageOptionChips({ leadingChips = [] }: { leadingChips?: RowChip
       isOn: true,
       renderChip: isCompact => (
         <Chip
-          {...getChipProps('model', model.displayName)}
+          {...getChipProps('model', model.displayName, isCompact)}
           style={isCompact ? styles.compactModelChip : styles.modelChip}
         />
       ),
@@ -60,7 +60,7 @@ export function ImageOptionChips({ leadingChips = [] }: { leadingChips?: RowChip
       isOn: true,
       renderChip: isCompact => (
         <Chip
-          {...getChipProps('size', t(`shapes.${shape}`))}
+          {...getChipProps('size', t(`shapes.${shape}`), isCompact)}
           icon={isCompact ? shapeIcons[shape] : undefined}
           iconOnly={isCompact}
         />
@@ -71,7 +71,7 @@ export function ImageOptionChips({ leadingChips = [] }: { leadingChips?: RowChip
       isOn: true,
       renderChip: isCompact => (
         <Chip
-          {...getChipProps('count', t('imageCount', { count }))}
+          {...getChipProps('count', t('imageCount', { count }), isCompact)}
           {...(isCompact && { label: t('composer.compactCount', { number: count }) })}
         />
       ),
@@ -120,5 +120,5 @@ export function ImageOptionChips({ leadingChips = [] }: { leadingChips?: RowChip
 
 const styles = StyleSheet.create({
   modelChip: { maxWidth: 150 },
-  compactModelChip: { maxWidth: 72 },
+  compactModelChip: { maxWidth: 84 },
 });

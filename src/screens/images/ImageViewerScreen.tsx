@@ -37,6 +37,22 @@ export function ImageViewerScreen({ navigation, route: { params } }: ScreenProps
   return (
     <Screen>
       <AppBar title={params.paths && hasSeveralImages ? position : t('viewer.title')}>
+        {hasSeveralImages && (
+          <>
+            <IconButton
+              icon={ChevronLeft}
+              label={t('viewer.previous')}
+              disabled={index === 0}
+              onPress={() => showImage(index - 1)}
+            />
+            <IconButton
+              icon={ChevronRight}
+              label={t('viewer.next')}
+              disabled={index === paths.length - 1}
+              onPress={() => showImage(index + 1)}
+            />
+          </>
+        )}
         {image && <DeleteImageButton image={image} onDeleted={showRemainingImage} />}
       </AppBar>
       <ImagePager
@@ -47,24 +63,7 @@ export function ImageViewerScreen({ navigation, route: { params } }: ScreenProps
       />
       <ScreenFooter>
         {image && <PromptRow image={image} />}
-        <ExportActions paths={[params.path]}>
-          {hasSeveralImages && (
-            <>
-              <IconButton
-                icon={ChevronLeft}
-                label={t('viewer.previous')}
-                disabled={index === 0}
-                onPress={() => showImage(index - 1)}
-              />
-              <IconButton
-                icon={ChevronRight}
-                label={t('viewer.next')}
-                disabled={index === paths.length - 1}
-                onPress={() => showImage(index + 1)}
-              />
-            </>
-          )}
-        </ExportActions>
+        <ExportActions paths={[params.path]} />
       </ScreenFooter>
     </Screen>
   );

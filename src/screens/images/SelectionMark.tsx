@@ -32,7 +32,7 @@ export function SelectionMark({ label, isSelected, onToggle }: SelectionMarkProp
         style={({ pressed }) => [styles.target, pressed && styles.pressed]}
       >
         <View style={[styles.circle, isSelected && styles.selectedCircle]}>
-          {isSelected && <Icon icon={Check} size={16} color="onAccent" />}
+          <Icon icon={Check} size={16} color={isSelected ? 'onAccent' : 'outline'} />
         </View>
       </Pressable>
     </>
