@@ -84,6 +84,7 @@ export async function sendExchange(
       .catch(async (cause: unknown) => {
         if (!controller.signal.aborted) throw await createConnectionError(cause);
         if (!state.head) throw state.error;
+        // The listener has closed the stream, unless `state.error` is set.
         return { ...state.head, body: '' };
       });
     if (state.error !== undefined) throw state.error as Error;

@@ -7,23 +7,27 @@ import { createTextSplitter } from './textSplitter';
 type DispatchedEvent = { data: string; lastEventId: string | null } | { error: Error };
 
 /** The members of react-native-sse 1.2.1 that the subclass needs. Its typings omit most of them. */
-declare class EventSourceInternals {
-  constructor(url: string, options: EventSourceOptions);
-  protected _xhr: XMLHttpRequest;
+interface EventSourceInternals {
+  _xhr: XMLHttpRequest;
   /** The server's last `retry` value in milliseconds, initially `pollingInterval`. */
-  protected interval: number;
-  protected _lastIndexProcessed: number;
-  protected _handleEvent(text: string): void;
-  protected _pollAgain(): void;
-  protected open(): void;
-  protected dispatch(type: string, event: DispatchedEvent): void;
+  interval: number;
+  _lastIndexProcessed: number;
+  _handleEvent(text: string): void;
+  _pollAgain(): void;
+  open(): void;
+  dispatch(type: string, event: DispatchedEvent): void;
 }
+
+type EventSourceConstructor = new (
+  url: string,
+  options: EventSourceOptions
+) => EventSourceInternals;
 
 /**
  * An event source that sends its request once. The library repeats a request after it has ended,
  * which would bill a reply or run a tool twice, and it exposes neither headers nor the end of a body.
  */
-class SingleRequestEventSource extends (EventSource as unknown as typeof EventSourceInternals) {
+class SingleRequestEventSource extends (EventSource as unknown as EventSourceConstructor) {
   private readonly request: TransportRequest;
 
   constructor(request: TransportRequest, timeout: number) {
@@ -47,9 +51,9 @@ class SingleRequestEventSource extends (EventSource as unknown as typeof EventSo
   }
 
   /** The library schedules its first connection and every reconnection here. */
-  protected override _pollAgain(): void {}
+  override _pollAgain(): void {}
 
-  protected override dispatch(type: string, event: DispatchedEvent): void {
+  override dispatch(type: string, event: DispatchedEvent): void {
     if ('error' in event) throw event.error;
     this.request.onEvent({
       type,

@@ -1,0 +1,63 @@
+import { deriveId } from '../../src/core';
+import { setToolAutoApprove } from '../../src/tools';
+import { createTestServices } from '../support/createTestServices';
+import { readActiveBranch, seedChat, sendText } from '../support/seedChat';
+import { seedProvider } from '../support/seedProvider';
+import { seedToolServer } from '../support/seedToolServer';
+
+const toolCall = { name: 'list_events', arguments: { date: '2027-04-30' } };
+
+async function createChatWithTools({ autoApprove }: { autoApprove: boolean }) {
+  const services = await createTestServices();
+  const { server: providerServer, chatModel } = await seedProvider(services);
+  const { server: toolServer, serverId } = await seedToolServer(services);
+  await setToolAutoApprove(services.database, deriveId(serverId, toolCall.name), autoApprove);
+  const { chatId } = await seedChat(services, { modelId: chatModel.id, toolsOn: true });
+  return { services, providerServer, toolServer, chatId };
+}
+
+test('runs no call after the eighth round', async () => {
+  const { services, providerServer, toolServer, chatId } = await createChatWithTools({
+    autoApprove: true,
+  });
+  for (let index = 0; index < 10; index++) providerServer.queueReply({ toolCalls: [toolCall] });
+
+  await sendText(services, chatId, 'What is on?');
+
+  expect(toolServer.calls).toHaveLength(8);
+  expect(providerServer.getRequests('chat').slice(8)).toMatchObject([
+    { body: { tool_choice: 'none' } },
+  ]);
+});
+
+test.each([
+  ['an unknown tool', { ...toolCall, name: 'list_secrets' }],
+  ['invalid arguments', { ...toolCall, arguments: { date: 30 } }],
+])('answers a call with %s with an error result, without running it', async (_, invalidCall) => {
+  const { services, providerServer, chatId } = await createChatWithTools({ autoApprove: true });
+  providerServer.queueReply({ toolCalls: [invalidCall] });
+
+  await sendText(services, chatId, 'What is on?');
+
+  expect(providerServer.getRequests('chat')[1]?.body.messages).toContainEqual(
+    expect.objectContaining({ role: 'tool', content: expect.stringMatching(/^Error: /) })
+  );
+  expect(
+    services.platform.network.requests.filter(({ body }) => body?.includes('tools/call'))
+  ).toEqual([]);
+});
+
+test('cancels a call that awaits approval when the turn is stopped', async () => {
+  const { services, providerServer, toolServer, chatId } = await createChatWithTools({
+    autoApprove: false,
+  });
+  providerServer.queueReply({ toolCalls: [toolCall] });
+  services.chatTurns.subscribe(event => {
+    if (event.type === 'approval_requested') void services.chatTurns.stopTurn(chatId);
+  });
+
+  await sendText(services, chatId, 'What is on?');
+
+  expect((await readActiveBranch(services, chatId)).at(-1)?.toolRun?.status).toBe('cancelled');
+  expect(toolServer.calls).toEqual([]);
+});
