@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +21,7 @@ const statusIcons: Partial<Record<ToolRunStatus, ComponentProps<typeof Icon>>> =
   failed: { icon: CircleAlert, color: 'error' },
   timed_out: { icon: ClockAlert, color: 'error' },
   cancelled: { icon: CircleStop, color: 'textTertiary' },
-  interrupted: { icon: CircleStop, color: 'warning' },
+  interrupted: { icon: TriangleAlert, color: 'warning' },
 };
 
 interface ToolCallRowProps {
