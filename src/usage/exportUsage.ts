@@ -27,7 +27,7 @@ export async function exportUsage(
   }
 }
 
-function createCsv(entries: readonly IntervalModelUsage[]): string {
+export function createCsv(entries: readonly IntervalModelUsage[]): string {
   const rows = entries.map(entry => ({
     date: formatIsoDate(entry.startTime),
     provider: entry.providerName,

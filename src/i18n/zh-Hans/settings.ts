@@ -27,7 +27,7 @@ export const settings: typeof english = {
         description: '对话、文档、角色和图片不会同步到任何地方。',
       },
       keys: {
-        title: '密钥存放在系统安全存储中',
+        title: '密钥存放在安全密钥库',
         description: '只有你选择包含密钥时，备份才会带上它们，并且一定加密。',
       },
       network: {

@@ -8,7 +8,7 @@ import { classifyHost, isPublicCleartextUrl } from '../../../http';
 import { useFormatters } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/routes';
 import { joinCaption } from '../../../text';
-import { createStyles } from '../../../theme';
+import { createStyles, useIsLargeText } from '../../../theme';
 import type { ConfiguredHost, ContactedHost } from '../../../usage';
 
 export function HostRow({ contactedHost }: { contactedHost: ContactedHost }) {
@@ -16,8 +16,10 @@ export function HostRow({ contactedHost }: { contactedHost: ContactedHost }) {
   const { t } = useTranslation('usage');
   const { formatByteCount } = useFormatters();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const navigation = useAppNavigation();
   const heading = useHostHeading(configurations);
+  const requestCountText = t('requestCount', { count: requestCount });
   const scope = classifyHost(origin);
   const description = joinCaption([
     host,
@@ -30,15 +32,15 @@ export function HostRow({ contactedHost }: { contactedHost: ContactedHost }) {
     <ListItem
       {...heading}
       numberOfLines={2}
-      caption={t('requestCount', { count: requestCount })}
+      caption={isLargeText ? undefined : requestCountText}
       onPress={() => navigation.navigate('RequestLog', { origin })}
     >
-      <View style={styles.details}>
+      <View style={!isLargeText && styles.details}>
         <Text variant="footnote" color="textTertiary" style={styles.description}>
           {description}
         </Text>
-        <Text variant="caption" color="textTertiary" tabular>
-          {formatByteCount(byteCount)}
+        <Text variant="caption" color="textTertiary" tabular style={styles.byteCount}>
+          {joinCaption([isLargeText && requestCountText, formatByteCount(byteCount)])}
         </Text>
       </View>
       {failureCount > 0 && (
@@ -62,6 +64,12 @@ function useHostHeading(configurations: ConfiguredHost[]) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  details: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.space8 },
-  description: { flex: 1 },
+  details: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    gap: spacing.space8,
+  },
+  description: { flexShrink: 1, minWidth: 0 },
+  byteCount: { flexShrink: 0 },
 }));
