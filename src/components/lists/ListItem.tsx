@@ -193,7 +193,7 @@ const useStyles = createStyles(({ colors, opacity, sizes, spacing }) => ({
   bodyBeforeControl: { paddingRight: spacing.space4 },
   texts: { flex: 1, gap: 2, paddingVertical: 10 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.space8 },
-  caption: { marginLeft: 'auto' },
+  caption: { flexShrink: 0, marginLeft: 'auto' },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.space8 },
   trailingInline: { maxWidth: '50%' },
   shrinkable: { flexShrink: 1 },
