@@ -24,6 +24,7 @@ export async function exportBackup(
       signal,
       onProgress,
     });
+    throwIfCancelled(signal);
     await archiver.createArchive({
       archivePath,
       directoryPath,
