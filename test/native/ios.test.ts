@@ -16,6 +16,7 @@ const APP_ICON_DIRECTORY = 'ios/Keyfold/Images.xcassets/AppIcon.appiconset';
 const infoPlist = parse(readProjectText('ios/Keyfold/Info.plist')) as Record<string, unknown>;
 const xcodeProject = readProjectText('ios/Keyfold.xcodeproj/project.pbxproj');
 const appDelegate = readSourceCode('ios/Keyfold/AppDelegate.swift');
+const sceneDelegate = readSourceCode('ios/Keyfold/SceneDelegate.swift');
 const podfile = readSourceCode('ios/Podfile');
 
 const fontFileNames = Object.values(fonts)
@@ -37,12 +38,20 @@ function findValues(text: string, pattern: RegExp) {
 
 describe('Info.plist', () => {
   test('allows HTTP only to local and Tailscale addresses', () => {
+    const domainException = {
+      NSExceptionAllowsInsecureHTTPLoads: true,
+      NSIncludesSubdomains: true,
+    };
+
     expect(infoPlist.NSAppTransportSecurity).toEqual({
       NSAllowsArbitraryLoads: false,
       NSAllowsLocalNetworking: true,
       NSExceptionDomains: {
         '100.64.0.0/10': { NSExceptionAllowsInsecureHTTPLoads: true },
-        'ts.net': { NSExceptionAllowsInsecureHTTPLoads: true, NSIncludesSubdomains: true },
+        'home.arpa': domainException,
+        internal: domainException,
+        lan: domainException,
+        'ts.net': domainException,
       },
     });
   });
@@ -110,15 +119,29 @@ describe('Podfile', () => {
   });
 });
 
-describe('AppDelegate', () => {
-  test('starts the component that index.js registers', () => {
-    expect(appDelegate).toContain(`withModuleName: "${appName}"`);
+test('AppDelegate installs an ephemeral URL session at launch', () => {
+  expect(appDelegate).toMatch(
+    /didFinishLaunching.*RCTSetCustomNSURLSessionConfigurationProvider.*\.ephemeral/s
+  );
+});
+
+describe('SceneDelegate', () => {
+  test('is declared in Info.plist, as iOS 27 requires', () => {
+    expect(infoPlist.UIApplicationSceneManifest).toMatchObject({
+      UISceneConfigurations: {
+        UIWindowSceneSessionRoleApplication: [
+          { UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate' },
+        ],
+      },
+    });
   });
 
-  test('installs an ephemeral URL session before React Native starts', () => {
-    expect(appDelegate).toMatch(
-      /RCTSetCustomNSURLSessionConfigurationProvider.*\.ephemeral.*startReactNative/s
-    );
+  test('is compiled into the app', () => {
+    expect(xcodeProject).toContain('/* SceneDelegate.swift in Sources */,');
+  });
+
+  test('starts the component that index.js registers', () => {
+    expect(sceneDelegate).toContain(`withModuleName: "${appName}"`);
   });
 });
 
