@@ -13,6 +13,7 @@ import { IconButton } from '../buttons/IconButton';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Spinner } from './progress';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 export const toneIcons: Record<Tone, IconComponent> = {
   neutral: Info,
@@ -36,6 +37,8 @@ export interface BannerProps {
   /** A button beside the text. */
   trailingAction?: ButtonProps;
   onDismiss?: () => void;
+  /** Skips the screen reader announcement, for a stored notice that mounts as a list scrolls. */
+  silent?: boolean;
   /** Content below the description. */
   children?: ReactNode;
 }
@@ -50,6 +53,7 @@ export function Banner({
   actionDetail,
   trailingAction,
   onDismiss,
+  silent,
   children,
 }: BannerProps) {
   const { t } = useTranslation();
@@ -59,6 +63,7 @@ export function Banner({
   const { foreground, container } = tones[tone];
   const inlineAction = isLargeText ? undefined : trailingAction;
   const bottomActions = isLargeText && trailingAction ? [trailingAction, ...actions] : actions;
+  useVoiceOverAnnouncement(silent ? undefined : title);
 
   return (
     <View
@@ -73,7 +78,7 @@ export function Banner({
         <View
           accessible
           role={tone === 'error' ? 'alert' : 'status'}
-          aria-live="polite"
+          aria-live={silent ? 'off' : 'polite'}
           style={styles.texts}
         >
           <Text font="semiBold" color={tone === 'neutral' ? 'textPrimary' : foreground}>

@@ -1,5 +1,5 @@
 import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar as PaperSnackbar } from 'react-native-paper';
 
@@ -9,6 +9,7 @@ import { Button, type Action } from '../buttons/Button';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { toneIcons } from './Banner';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
@@ -43,8 +44,6 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
   const controls = useMemo<SnackbarControls>(() => {
     function showSnackbar(message: SnackbarMessage) {
       setCurrent(previous => ({ key: (previous?.key ?? 0) + 1, message }));
-      // Paper announces through a live region, which iOS does not have.
-      if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message.title);
     }
     return {
       showSnackbar,
@@ -71,6 +70,7 @@ function Snackbar({
   onDismiss,
 }: SnackbarMessage & { onDismiss: () => void }) {
   const styles = useStyles();
+  useVoiceOverAnnouncement(title);
 
   function runAction() {
     onDismiss();

@@ -1,15 +1,36 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { renderComponent } from '../../../test/support/renderComponent';
 import { AppError } from '../../core';
 import { Button } from '../buttons/Button';
 import { Text } from '../primitives/Text';
+import { Banner } from './Banner';
 import { ErrorBanner } from './ErrorBanner';
 import { ErrorBoundary } from './ErrorBoundary';
 import { QueryStatus } from './QueryView';
 import { useSnackbar } from './Snackbar';
 
 const error = new AppError('storage_full', 'write failed with ENOSPC');
+
+describe('Banner with VoiceOver', () => {
+  const announceText = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
+  beforeEach(() => announceText.mockClear());
+
+  test('announces each new title', () => {
+    renderComponent(<Banner title="Testing" />);
+
+    screen.rerender(<Banner title="Connected" />);
+
+    expect(announceText.mock.calls.map(([text]) => text)).toEqual(['Testing', 'Connected']);
+  });
+
+  test('announces nothing when it is silent', () => {
+    renderComponent(<Banner title="Connection lost" silent />);
+
+    expect(announceText).not.toHaveBeenCalled();
+  });
+});
 
 test('ErrorBanner shows the technical cause under Details', async () => {
   const { user } = renderComponent(<ErrorBanner error={error} />);
