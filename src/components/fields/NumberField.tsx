@@ -1,5 +1,5 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
@@ -110,6 +110,10 @@ export function NumberField({
     setTypedText(null);
     onCommit?.(value);
   }
+
+  // Leaving the screen with the keyboard open unmounts the input without a blur event.
+  const handleUnmount = useEffectEvent(finishEditing);
+  useEffect(() => () => handleUnmount(), []);
 
   function restoreValue(restoredValue: number | null) {
     onChange(restoredValue);

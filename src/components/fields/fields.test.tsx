@@ -38,6 +38,15 @@ describe('SliderField', () => {
     expect(onCommit.mock.calls).toEqual([[1.25]]);
   });
 
+  test('commits a typed value when it unmounts without a blur', () => {
+    const { input, onCommit } = renderTemperatureField();
+    fireEvent.changeText(input, '1.5');
+
+    screen.unmount();
+
+    expect(onCommit.mock.calls).toEqual([[1.5]]);
+  });
+
   test('keeps an out-of-range value beside its error and does not commit it', async () => {
     const { user, input, onCommit } = renderTemperatureField();
 
