@@ -3,10 +3,12 @@ import type { ServerResponse } from 'node:http';
 
 import fc from 'fast-check';
 
+import { registerCleanup } from '../../test/support/cleanup';
 import { createTestHttpClient } from '../../test/support/createTestHttpClient';
 import { startLoopbackServer, type RequestHandler } from '../../test/support/startLoopbackServer';
 import { sleep } from '../core';
 import type { StreamEvent } from '../platform';
+import { createXhrTransport } from './transport/xhrTransport';
 import type { StreamRequest } from './types';
 
 async function startStreamEndpoint(handler: RequestHandler) {
@@ -183,4 +185,34 @@ test('restarts the idle timeout when a comment arrives', async () => {
   await client.streamEvents(request);
 
   expect(events).toEqual([{ type: 'message', data: 'late' }]);
+});
+
+test('keeps reading an active stream after the native idle timeout has passed', async () => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+  // As on iOS, and unlike the stand-in, `timeout` must not limit the whole request.
+  class IdleTimeoutXhr extends XMLHttpRequest {
+    override send(body?: string) {
+      this.timeout = 0;
+      super.send(body);
+    }
+  }
+  const standInGlobals = { XMLHttpRequest };
+  Object.assign(globalThis, { XMLHttpRequest: IdleTimeoutXhr });
+  registerCleanup(() => Object.assign(globalThis, standInGlobals));
+  const responses: ServerResponse[] = [];
+  const { server, request } = await startStreamEndpoint(response => {
+    responses.push(response);
+    response.write('data: a\n\n');
+  });
+  const transport = createXhrTransport({ nativeTimeoutMs: 1000 });
+
+  const { text } = await createTestHttpClient(server.origin, { transport }).streamEvents({
+    ...request,
+    onEvent: () => {
+      jest.advanceTimersByTime(1000);
+      responses[0]?.end(': end');
+    },
+  });
+
+  expect(text).toBe('data: a\n\n: end');
 });

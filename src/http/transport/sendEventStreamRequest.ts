@@ -9,6 +9,7 @@ type DispatchedEvent = { data: string; lastEventId: string | null } | { error: E
 /** The members of react-native-sse 1.2.1 that the subclass needs. Its typings omit most of them. */
 interface EventSourceInternals {
   _xhr: XMLHttpRequest;
+  body: string | undefined;
   /** The server's last `retry` value in milliseconds, initially `pollingInterval`. */
   interval: number;
   _lastIndexProcessed: number;
@@ -28,20 +29,25 @@ type EventSourceConstructor = new (
  * which would bill a reply or run a tool twice, and it exposes neither headers nor the end of a body.
  */
 class SingleRequestEventSource extends (EventSource as unknown as EventSourceConstructor) {
-  private readonly request: TransportRequest;
+  private onEvent: TransportRequest['onEvent'] | undefined;
 
-  constructor(request: TransportRequest, timeout: number) {
-    const { url, method, headers, body } = request;
+  constructor({ url, method, headers, body }: TransportRequest, timeout: number) {
     super(url, { method, headers, body, timeout, pollingInterval: 0, lineEndingCharacter: '\n' });
-    this.request = request;
   }
 
-  sendRequest(): Promise<TransportResponse> {
+  sendRequest(request: TransportRequest): Promise<TransportResponse> {
     this.open();
-    this._xhr.onreadystatechange = null;
-    this._xhr.onerror = null;
+    const xhr = this._xhr;
+    xhr.onreadystatechange = null;
+    xhr.onerror = null;
+
+    // Given a `timeout`, `open` starts a timer that is never cleared. It would abort `_xhr` even
+    // while data arrives, and until then it retains everything that this object refers to.
+    this._xhr = new XMLHttpRequest();
+    this.body = undefined;
+    this.onEvent = request.onEvent;
     const splitter = createTextSplitter('\n\n', eventText => this.parseEvent(eventText));
-    return readXhrStream(this._xhr, this.request, splitter);
+    return readXhrStream(xhr, request, splitter).finally(() => (this.onEvent = undefined));
   }
 
   /** The parser gets one event at a time, because its result otherwise depends on chunk sizes. */
@@ -55,7 +61,7 @@ class SingleRequestEventSource extends (EventSource as unknown as EventSourceCon
 
   override dispatch(type: string, event: DispatchedEvent): void {
     if ('error' in event) throw event.error;
-    this.request.onEvent({
+    this.onEvent?.({
       type,
       data: event.data,
       lastEventId: event.lastEventId ?? undefined,
@@ -68,5 +74,5 @@ export function sendEventStreamRequest(
   request: TransportRequest,
   nativeTimeoutMs: number
 ): Promise<TransportResponse> {
-  return new SingleRequestEventSource(request, nativeTimeoutMs).sendRequest();
+  return new SingleRequestEventSource(request, nativeTimeoutMs).sendRequest(request);
 }

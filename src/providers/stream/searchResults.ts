@@ -1,5 +1,5 @@
 import type { WebCitation } from '../../core';
-import { countUtf8Bytes } from '../../http/transport/countUtf8Bytes';
+import { countUtf8Bytes } from '../../http';
 import type { ChatStreamEvent, CitationMarker, SearchSuggestion } from '../chatProvider';
 
 const WEB_URL = /^https?:\/\/([^/?#\s]+)/i;
