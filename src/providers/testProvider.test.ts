@@ -20,6 +20,7 @@ async function createUntestedProvider(presetId: PresetId, fields: Partial<Provid
   return {
     server,
     runTest: (signal?: AbortSignal) => testProvider(services, provider.id, signal),
+    saveAgain: () => saveProvider(services, { providerId: provider.id }, form),
     getSummary: async () => (await listProviders(services.database))[0],
   };
 }
@@ -93,4 +94,14 @@ test('keeps the status when the test is cancelled', async () => {
   await expect(runTest(controller.signal)).rejects.toMatchObject({ code: 'cancelled' });
 
   expect((await getSummary())?.status).toBe('untested');
+});
+
+test('stores its result although the unchanged form was saved while it ran', async () => {
+  const { server, runTest, saveAgain, getSummary } = await createUntestedProvider('custom');
+  const releaseRequest = server.holdRequest('models');
+  void server.waitForRequest('models').then(saveAgain).then(releaseRequest);
+
+  await runTest();
+
+  expect((await getSummary())?.status).toBe('ok');
 });

@@ -64,12 +64,23 @@ describe('a new provider', () => {
     expect(await screen.findByText('Connected')).toBeOnTheScreen();
   });
 
-  test('opens the tabs when the first one is saved', async () => {
-    const { user } = await renderNewProvider();
+  test('opens the tabs on a second Save, after the first showed a failed test', async () => {
+    const { user } = await renderNewProvider({ apiKey: 'sk-wrong-key' });
+    await pressButton(user, 'Save');
+    await screen.findByText('Key rejected');
 
     await pressButton(user, 'Save');
 
     expect(await screen.findByRole('tab', { name: 'Chats' })).toBeSelected();
+  });
+
+  test('gets its models when it is saved without a test', async () => {
+    const { user, services } = await renderNewProvider();
+
+    await pressButton(user, 'Save');
+
+    await screen.findByRole('tab', { name: 'Chats' });
+    expect(await listProviders(services.database)).toMatchObject([{ status: 'ok', modelCount: 5 }]);
   });
 
   test('is not saved with an invalid address and key, and each field names its cause', async () => {

@@ -33,7 +33,7 @@ export const providers: typeof english = {
     modelCount_other: '{{count, number}} 个模型',
     testAll: '测试全部服务商',
     stopTesting: '停止测试',
-    privacyNote: '只有在你测试或使用时，Keyfold 才会连接服务商。',
+    privacyNote: '只有在你添加、测试或使用时，Keyfold 才会连接服务商。',
   },
   editor: {
     title: '服务商',

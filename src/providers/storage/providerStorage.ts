@@ -97,6 +97,8 @@ async function updateProvider(
   const keepsStatus =
     serializeConnection(form) === serializeConnection(savedForm) &&
     savedProvider.lastError?.code !== 'key_missing';
+  // A write changes `updatedAt`, which would discard the result of a test that is still running.
+  if (keepsStatus && form.name === savedForm.name) return savedProvider;
 
   return replaceSecrets(keystore, listSecretAliases(savedProvider), async storeSecret => {
     const provider: Provider = {

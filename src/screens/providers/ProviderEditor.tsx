@@ -11,6 +11,7 @@ import {
   Screen,
   useDiscardGuard,
 } from '../../components';
+import type { Provider } from '../../core';
 import { useAppNavigation } from '../../navigation/routes';
 import type { ProviderPreset } from '../../providers';
 import { useDeleteProviderMutation, useListProvidersQuery } from '../../state/providersApi';
@@ -48,20 +49,35 @@ export function ProviderEditor({ preset, savedForm }: ProviderEditorProps) {
 
   /** A new provider's editor also closes the picker below it. */
   function closeEditor() {
-    discardGuard.allowExit();
     navigation.pop(savedForm ? 1 : 2);
   }
 
-  function finishSaving() {
-    if (navigation.getState().routes[0]?.name !== 'FirstRun') return closeEditor();
-    discardGuard.allowExit();
-    navigation.reset({ routes: [{ name: 'Tabs' }] });
+  function leaveAfterSaving() {
+    const isFirstRun = navigation.getState().routes[0]?.name === 'FirstRun';
+    if (isFirstRun) navigation.reset({ routes: [{ name: 'Tabs' }] });
+    else closeEditor();
+  }
+
+  /** A provider without models cannot chat, so an untested one is tested before the editor closes. */
+  async function finishSaving({ id, status }: Provider) {
+    if (status !== 'untested' || provider?.modelCount) {
+      discardGuard.allowExit();
+      return leaveAfterSaving();
+    }
+    Keyboard.dismiss();
+    const hasPassed = await tests.startTests([id]);
+    if (hasPassed && navigation.isFocused()) leaveAfterSaving();
   }
 
   async function deleteAndClose(id: string) {
     tests.stopTests();
     await deleteProvider(id).unwrap();
+    discardGuard.allowExit();
     closeEditor();
+  }
+
+  function saveForm() {
+    submitForm(savedProvider => void finishSaving(savedProvider));
   }
 
   function testConnection() {
@@ -75,7 +91,7 @@ export function ProviderEditor({ preset, savedForm }: ProviderEditorProps) {
         title={defaultValues?.name || t(`presets.${preset.id}.title`)}
         subtitle={t(`groups.${preset.group}.subtitle`)}
       >
-        <Button label={t('common:save')} variant="text" onPress={() => submitForm(finishSaving)} />
+        <Button label={t('common:save')} variant="text" onPress={saveForm} />
       </AppBar>
       <ProviderModelList
         provider={provider}

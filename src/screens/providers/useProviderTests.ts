@@ -23,20 +23,27 @@ export function useProviderTests() {
     }
   }
 
-  async function startTests(providerIds: string[]) {
+  function stopTests() {
+    runningTests.forEach(test => test.controller.abort());
+  }
+
+  /** Replaces the running tests, and resolves with whether all the new ones passed. */
+  async function startTests(providerIds: string[]): Promise<boolean> {
+    stopTests();
     const controller = new AbortController();
     const outcomes = await Promise.allSettled(
       providerIds.map(providerId => runTest({ providerId, controller }))
     );
-    if (controller.signal.aborted) return;
-    const hasFailure = outcomes.some(outcome => outcome.status === 'rejected');
-    services.haptics.playFeedback(hasFailure ? 'error' : 'success');
+    if (controller.signal.aborted) return false;
+    const hasPassed = outcomes.every(outcome => outcome.status === 'fulfilled');
+    services.haptics.playFeedback(hasPassed ? 'success' : 'error');
+    return hasPassed;
   }
 
   return {
     pendingProviderIds: runningTests.map(test => test.providerId),
     lastResult,
     startTests,
-    stopTests: () => runningTests.forEach(test => test.controller.abort()),
+    stopTests,
   };
 }
