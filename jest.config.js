@@ -26,7 +26,11 @@ const transformedPackages = [
 ];
 
 const sharedOptions = {
-  transform: { '^.+\\.(m?js|tsx?)$': 'babel-jest' },
+  transform: {
+    // Babel takes a minute for PDF.js. The Hermes smoke tests cover that transform.
+    '/node_modules/unpdf/': '<rootDir>/test/setup/esbuildTransformer.js',
+    '^.+\\.(m?js|tsx?)$': 'babel-jest',
+  },
   transformIgnorePatterns: [`node_modules/(?!(${transformedPackages.join('|')})/)`],
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
 };

@@ -1,14 +1,11 @@
 import { createPdf } from '../../test/fixtures/pdfFiles';
 import { indexFiles, seedKnowledgeBase } from '../../test/support/seedKnowledgeBase';
 import { setUpKnowledgeBase } from '../../test/support/setUpKnowledgeBase';
-import { warmUpPdfJs } from '../../test/support/warmUpPdfJs';
 import { addDocuments, addPastedText } from './addDocuments';
 import { rebuildIndex, retryDocument } from './indexingCommands';
 
 const lease = { name: 'Lease.txt', contents: 'The deposit is returned within ten days.' };
 const OVER_LIMIT_BYTE_COUNT = 20 * 1024 * 1024 + 1;
-
-warmUpPdfJs();
 
 test('skips a file whose hash is already in the folder', async () => {
   const { services, folderId } = await setUpKnowledgeBase({ files: [lease] });

@@ -1,8 +1,5 @@
 import { createChinesePdf, createGarbledPdf, createPdf } from '../../../test/fixtures/pdfFiles';
 import { extractPdfBytes } from '../../../test/support/extractFromBytes';
-import { warmUpPdfJs } from '../../../test/support/warmUpPdfJs';
-
-warmUpPdfJs();
 
 test('numbers each section with its page', async () => {
   const { sections } = await extractPdfBytes(
