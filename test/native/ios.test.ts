@@ -111,7 +111,11 @@ describe('Xcode project', () => {
 
 describe('Podfile', () => {
   test('targets the iOS version that react-native-zip-archive requires', () => {
-    expect(podfile).toContain("platform :ios, '15.5'");
+    expect(podfile).toContain("deployment_target = '15.5'\nplatform :ios, deployment_target");
+  });
+
+  test('gives every pod that deployment target, as Xcode 27 rejects older ones', () => {
+    expect(podfile).toContain("['IPHONEOS_DEPLOYMENT_TARGET'] = deployment_target");
   });
 
   test('compiles SQLite with FTS5', () => {
