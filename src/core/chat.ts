@@ -65,7 +65,7 @@ export interface DocumentCitation {
   documentName: string;
   pageNumber: number | null;
   chunkOrdinal: number;
-  /** Cosine similarity to the query, or `null` for a keyword match. */
+  /** Cosine similarity to the query, or `null` for a keyword match or a sampled chunk. */
   similarity: number | null;
   text: string;
 }

@@ -21,8 +21,8 @@ export const chat = {
     ],
     documentPrompts: [
       'Summarise these documents',
-      'List every date and deadline',
-      'What should I look at more closely?',
+      'What are the key points?',
+      'Quiz me on these documents',
     ],
   },
   list: {

@@ -15,7 +15,7 @@ export const chat: typeof english = {
     destinationsWithKey: '仅使用你的密钥发送给 {{names}}',
     nameSeparator: '、',
     prompts: ['用通俗的话解释一个难懂的概念', '帮我写一封清晰的邮件', '帮我规划这一周'],
-    documentPrompts: ['总结这些文档', '列出所有日期和截止时间', '有哪些地方需要我特别留意？'],
+    documentPrompts: ['总结这些文档', '有哪些要点？', '根据这些文档考考我'],
   },
   list: {
     jumpToLatest: '回到最新消息',
