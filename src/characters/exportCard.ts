@@ -1,5 +1,4 @@
-import { createTemporaryPath } from '../core';
-import type { FileStorage } from '../database';
+import { shareTemporaryFile, type FileStorage } from '../database';
 import { convertJpegToPng, encodePng, getImageMimeType } from '../imageFiles';
 import type { FileSystem, ShareSheet } from '../platform';
 import { createFileName } from '../text';
@@ -15,26 +14,22 @@ export type CardFileFormat = keyof typeof mimeTypes;
 
 /** Opens the share sheet with the character as a card file, and leaves no copy behind. */
 export async function exportCard(
-  { database, fileSystem, shareSheet }: FileStorage & { shareSheet: ShareSheet },
+  dependencies: FileStorage & { shareSheet: ShareSheet },
   characterId: string,
   format: CardFileFormat
 ): Promise<'shared' | 'dismissed'> {
+  const { database, fileSystem } = dependencies;
   const character = await getCharacter(database, characterId);
   const { originalCard } = await originalCardTable.get(database, characterId);
   const card = buildCard(character, originalCard ?? {});
-  const path = createTemporaryPath(`.${format}`);
-  try {
-    if (format === 'png') {
-      const image = await readAvatarAsPng(fileSystem, character.avatarPath);
-      await fileSystem.writeBytes(path, embedCard(image, card));
-    } else {
-      await fileSystem.writeText(path, JSON.stringify(card, null, 2));
-    }
-    const fileName = createFileName(character.name, 'character', format);
-    return await shareSheet.shareFiles([{ path, fileName, mimeType: mimeTypes[format] }]);
-  } finally {
-    await fileSystem.deletePath(path);
-  }
+  return shareTemporaryFile(dependencies, {
+    fileName: createFileName(character.name, 'character', format),
+    mimeType: mimeTypes[format],
+    contents:
+      format === 'png'
+        ? embedCard(await readAvatarAsPng(fileSystem, character.avatarPath), card)
+        : JSON.stringify(card, null, 2),
+  });
 }
 
 /** Returns a blank image when there is no avatar, or when it is a WebP or GIF, which has no decoder here. */

@@ -11,3 +11,4 @@ export {
   type NewFile,
 } from './fileTransaction';
 export * from './purgeDeletedTerms';
+export { shareTemporaryFile } from './shareTemporaryFile';

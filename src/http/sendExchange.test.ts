@@ -121,3 +121,18 @@ test('rejects a response from another origin, to which iOS followed a redirect',
     values: { target: 'https://other.example.com' },
   });
 });
+
+test('logs the origin to which iOS followed a redirect', async () => {
+  const loggedOrigins: string[] = [];
+  const transport = createOpenTransport(request =>
+    request.onHead({ url: 'https://other.example.com/chat', status: 200, headers: {} })
+  );
+
+  await Promise.allSettled([
+    sendRequest(PUBLIC_ORIGIN, transport, {
+      onRequestFinished: entry => loggedOrigins.push(entry.origin),
+    }),
+  ]);
+
+  expect(loggedOrigins).toEqual(['https://api.example.com', 'https://other.example.com']);
+});

@@ -92,14 +92,18 @@ export async function sendExchange(
     return response;
   } finally {
     watchdog.stopWatching();
-    onRequestFinished({
+    const entry = {
       origin,
       purpose,
       status: state.head?.status ?? null,
       byteCount: countUtf8Bytes(body ?? '') + state.byteCount,
       durationMs: Date.now() - createdAt,
       createdAt,
-    });
+    };
+    onRequestFinished(entry);
+    // When iOS has followed a redirect, a second origin was contacted.
+    const responseOrigin = getOrigin(state.head?.url ?? url);
+    if (responseOrigin !== origin) onRequestFinished({ ...entry, origin: responseOrigin });
   }
 }
 

@@ -4,4 +4,5 @@ export * from './decodeText';
 export * from './estimateTokens';
 export * from './searchTokens';
 export * from './truncateText';
+export * from './formatIsoDate';
 export * from './joinCaption';

@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 
-import { createTemporaryPath } from '../core';
-import type { FileStorage } from '../database';
+import { shareTemporaryFile, type FileStorage } from '../database';
 import type { ShareSheet } from '../platform';
+import { formatIsoDate } from '../text';
 import { listModelUsage, type IntervalModelUsage } from './modelUsage';
 import { splitPeriod, type Period } from './periods';
 
@@ -10,21 +10,18 @@ import { splitPeriod, type Period } from './periods';
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 const COST_DECIMAL_COUNT = 8;
 
-/** Opens the share sheet with a CSV file of one row per day and model, and leaves no copy behind. */
+/** Opens the share sheet with a CSV file of one row per day and model. */
 export async function exportUsage(
-  { database, fileSystem, shareSheet }: FileStorage & { shareSheet: ShareSheet },
+  dependencies: FileStorage & { shareSheet: ShareSheet },
   period: Period,
   now = Date.now()
 ): Promise<'shared' | 'dismissed'> {
-  const entries = await listModelUsage(database, splitPeriod(period, 'day', now));
-  const fileName = `keyfold-usage-${formatIsoDate(now)}.csv`;
-  const path = createTemporaryPath('.csv');
-  try {
-    await fileSystem.writeText(path, createCsv(entries));
-    return await shareSheet.shareFiles([{ path, fileName, mimeType: 'text/csv' }]);
-  } finally {
-    await fileSystem.deletePath(path);
-  }
+  const entries = await listModelUsage(dependencies.database, splitPeriod(period, 'day', now));
+  return shareTemporaryFile(dependencies, {
+    fileName: `keyfold-usage-${formatIsoDate(now)}.csv`,
+    mimeType: 'text/csv',
+    contents: createCsv(entries),
+  });
 }
 
 export function createCsv(entries: readonly IntervalModelUsage[]): string {
@@ -40,12 +37,4 @@ export function createCsv(entries: readonly IntervalModelUsage[]): string {
   }));
   // Without the byte order mark, Excel does not decode the file as UTF-8.
   return Papa.BYTE_ORDER_MARK + Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN });
-}
-
-/** Returns the local date as YYYY-MM-DD. */
-function formatIsoDate(timestamp: number): string {
-  const date = new Date(timestamp);
-  return [date.getFullYear(), date.getMonth() + 1, date.getDate()]
-    .map(part => String(part).padStart(2, '0'))
-    .join('-');
 }

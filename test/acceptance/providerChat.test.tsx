@@ -1,12 +1,10 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { ModelCapability } from '../../src/core';
 import { addModel, saveProvider, updateModel } from '../../src/providers';
 import * as storeModule from '../../src/state/store';
 import { renderApp } from '../renderApp';
+import { findFilesContaining } from '../support/findFilesContaining';
 import { openSeededProvider } from '../support/providerScreens';
 import { seedChat } from '../support/seedChat';
 import { seedProvider } from '../support/seedProvider';
@@ -117,12 +115,4 @@ function recordStoreStates(): string[] {
     return store;
   });
   return states;
-}
-
-function findFilesContaining(directory: string, text: string): string[] {
-  return readdirSync(directory, { recursive: true, withFileTypes: true })
-    .filter(
-      entry => entry.isFile() && readFileSync(join(entry.parentPath, entry.name)).includes(text)
-    )
-    .map(entry => entry.name);
 }

@@ -1,5 +1,5 @@
-import { createTemporaryPath, type Chat } from '../../core';
-import type { FileStorage, SqlExecutor } from '../../database';
+import type { Chat } from '../../core';
+import { shareTemporaryFile, type FileStorage, type SqlExecutor } from '../../database';
 import type { ShareSheet } from '../../platform';
 import { createFileName } from '../../text';
 import { chatTable } from '../chatTable';
@@ -19,23 +19,17 @@ export async function exportChat(
   format: ChatFileFormat,
   labels: TranscriptLabels
 ): Promise<'shared' | 'dismissed'> {
-  const { database, fileSystem, shareSheet } = dependencies;
+  const { database } = dependencies;
   const chat = await chatTable.get(database, chatId);
-  const text =
+  const contents =
     format === 'md'
       ? formatTranscript(await loadTranscript(dependencies, chat), labels)
       : await serializeTree(database, chat);
-  const file = {
-    path: createTemporaryPath(`.${format}`),
+  return shareTemporaryFile(dependencies, {
     fileName: createFileName(chat.title, 'chat', format),
     mimeType: mimeTypes[format],
-  };
-  try {
-    await fileSystem.writeText(file.path, text);
-    return await shareSheet.shareFiles([file]);
-  } finally {
-    await fileSystem.deletePath(file.path);
-  }
+    contents,
+  });
 }
 
 /** Leaves out the unsent draft and the provider's opaque values, which a reader has no use for. */
