@@ -17,6 +17,7 @@ test.each([
   ['ignores accents in the text', 'sao', 'São Bento station'],
   ['ignores accents in the query', 'café', 'A cafe nearby'],
   ['matches a word prefix', 'depo', 'Two deposits'],
+  ['matches four prefixes', 'the dep is du ba', 'The deposit is due back'],
   ['matches words in any order', 'due deposit', 'The deposit is due'],
   ['finds one Chinese character inside a run', '金', '押金条款'],
   ['finds one Chinese character at the end of a run', '款', '押金条款'],
