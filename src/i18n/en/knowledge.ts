@@ -49,6 +49,7 @@ export const knowledge = {
     emptyTitle: 'Ask your own documents',
     emptyDescription:
       'Add PDFs, notes or pasted text. This folder’s chats answer from them and show their sources.',
+    startChat: 'Ask about these documents',
     justAdded: 'Just added',
     toRebuild: 'To rebuild',
     heading: 'Documents · {{count}}',
@@ -145,7 +146,7 @@ export const knowledge = {
     sent: 'Would be sent',
     belowMinimum: 'Below the minimum of {{minScore}}',
     noMatchHint: 'Try other words, or lower the minimum similarity.',
-    noKeywordMatchHint: 'Try words that appear in the documents.',
+    noKeywordMatchHint: 'Try words that appear in the documents, in their own language.',
   },
   chip: {
     label: 'Documents',
@@ -168,7 +169,6 @@ export const knowledge = {
   source: {
     position: 'passage {{number, number}} of {{total, number}}',
     similarity: '{{score}} similarity',
-    keywordMatch: 'Keyword match',
     stored: 'Stored on this phone',
     removed: 'Document removed',
     copy: 'Copy passage',

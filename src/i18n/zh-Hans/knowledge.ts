@@ -48,6 +48,7 @@ export const knowledge: typeof english = {
     readyCount_other: '{{count}} 份文档已就绪',
     emptyTitle: '向你的文档提问',
     emptyDescription: '添加 PDF、笔记或粘贴的文本，此文件夹的对话会据此回答并注明来源。',
+    startChat: '就这些文档提问',
     justAdded: '新添加',
     toRebuild: '待重建',
     heading: '文档 · {{count}}',
@@ -141,7 +142,7 @@ export const knowledge: typeof english = {
     sent: '将会发送',
     belowMinimum: '低于最低相似度 {{minScore}}',
     noMatchHint: '请换个说法，或调低最低相似度。',
-    noKeywordMatchHint: '请使用文档中出现过的词语。',
+    noKeywordMatchHint: '请使用文档原文中的词语，关键词搜索不能跨语言。',
   },
   chip: {
     label: '文档',
@@ -164,7 +165,6 @@ export const knowledge: typeof english = {
   source: {
     position: '第 {{number, number}} / {{total, number}} 段',
     similarity: '相似度 {{score}}',
-    keywordMatch: '关键词匹配',
     stored: '存储在本机',
     removed: '文档已移除',
     copy: '复制段落',

@@ -1,6 +1,6 @@
 export interface ChunkMatch {
   rowNumber: number;
-  /** Cosine similarity to the query, or `null` for a keyword match. */
+  /** Cosine similarity to the query, or `null` for a keyword match or a sampled chunk. */
   similarity: number | null;
 }
 

@@ -4,6 +4,8 @@ import { getKnowledgeOverview } from '../knowledgeOverview';
 import { buildQueries } from './buildQueries';
 import type { ChunkMatch } from './chunkMatch';
 import { rankChunks, type RetrievalDependencies } from './rankChunks';
+import { sampleChunks } from './sampleChunks';
+import { parseSummaryRequest } from './summaryRequest';
 
 interface RetrievalRequest {
   folderId: string | null;
@@ -58,10 +60,18 @@ async function searchFolder(
     folderId
   );
   if (status.availability !== 'available') return null;
+  const { documentCount } = status;
+
+  // "Summarise these documents" shares neither words nor meaning with any chunk.
+  const summarySubject = parseSummaryRequest(question, previousQuestion !== '');
+  const sample =
+    summarySubject && (await sampleChunks(dependencies.database, knowledgeBase, summarySubject));
+  if (sample) return { ...sample, belowMinScore: [], documentCount };
+
   // The model has accepted chunks of chunkSize, whereas a longer query can exceed its input limit.
   const queries = buildQueries(question, previousQuestion, knowledgeBase.chunkSize);
   const ranking = await rankChunks(dependencies, { knowledgeBase, embedModel, queries, signal });
-  return { ...ranking, template: knowledgeBase.template, documentCount: status.documentCount };
+  return { ...ranking, template: knowledgeBase.template, documentCount };
 }
 
 type CitationRow = Omit<DocumentCitation, 'kind' | 'similarity'>;

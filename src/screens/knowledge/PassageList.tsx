@@ -28,9 +28,11 @@ export function PassageList({ citations, onOpenSource }: CitationListProps) {
           <Text variant="footnote" color="textSecondary" numberOfLines={3}>
             {text.replace(/\s+/g, ' ')}
           </Text>
-          <View style={styles.score}>
-            <ScoreBadge similarity={similarity} />
-          </View>
+          {similarity !== null && (
+            <View style={styles.score}>
+              <ScoreBadge similarity={similarity} />
+            </View>
+          )}
         </ListItem>
       ))}
     </ListGroup>

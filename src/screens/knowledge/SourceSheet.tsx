@@ -30,7 +30,14 @@ interface SourceSheetProps {
 }
 
 /** The exact passage that was sent to the model. */
-export function SourceSheet({
+export function SourceSheet(props: SourceSheetProps) {
+  // Every cited reply has a sheet. Until it opens, it must not subscribe to the store.
+  const [hasOpened, setHasOpened] = useState(false);
+  if (props.index !== null && !hasOpened) setHasOpened(true);
+  return hasOpened && <OpenedSourceSheet {...props} />;
+}
+
+function OpenedSourceSheet({
   citations,
   index,
   replyText,
@@ -81,7 +88,7 @@ export function SourceSheet({
       {citation && (
         <>
           <View style={styles.row}>
-            <ScoreBadge similarity={citation.similarity} />
+            {citation.similarity !== null && <ScoreBadge similarity={citation.similarity} />}
             {document === null ? (
               <Badge label={t('source.removed')} tone="warning" />
             ) : (
