@@ -21,20 +21,22 @@ interface RetryOptions {
 }
 
 /**
- * Repeats `request` after a transient failure, with the provider's delay or a doubling one. While
- * the phone is offline it does not give up, so that the work resumes when the outage ends.
+ * Repeats `request` after a transient failure, with the provider's delay or a doubling one.
+ * Retries while the phone is offline do not count, so that the work resumes when the outage ends.
  */
 export async function retryWithBackoff<Result>(
   request: () => Promise<Result>,
   { networkStatus, signal, onRetry }: RetryOptions
 ): Promise<Result> {
+  let onlineRetryCount = 0;
   for (let retryCount = 0; ; retryCount++) {
     try {
       return await request();
     } catch (error) {
       const cause = toErrorInfo(error);
       if (!transientErrorCodes.includes(cause.code)) throw error;
-      if (retryCount >= MAX_RETRY_COUNT && !(await networkStatus.isOffline())) throw error;
+      if (!(await networkStatus.isOffline())) onlineRetryCount++;
+      if (onlineRetryCount > MAX_RETRY_COUNT) throw error;
       onRetry(cause);
       const delaySeconds =
         cause.values?.retryAfterSeconds ?? Math.min(2 ** retryCount, MAX_DELAY_SECONDS);
