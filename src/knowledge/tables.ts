@@ -48,7 +48,7 @@ export const documentTable = defineTable<KnowledgeDocument>({
 });
 
 /** A chunk before it is embedded. */
-interface TextChunk {
+export interface TextChunk {
   id: string;
   documentId: string;
   ordinal: number;

@@ -2,11 +2,13 @@ import { createId, throwIfCancelled, yieldToEventLoop } from '../../core';
 import type { SqlExecutor } from '../../database';
 import { createSearchText } from '../../text';
 import { splitIntoChunks } from '../chunking/splitIntoChunks';
-import { chunkTable, findDocumentSection } from '../tables';
+import { chunkTable, findDocumentSection, type TextChunk } from '../tables';
 import type { IndexingJob } from './indexingJob';
 
 /** One long DELETE would make every other statement, such as a chat's, wait for it. */
 const CHUNKS_PER_DELETE = 500;
+/** Each INSERT syncs to disk and adds an FTS5 segment to merge, so sections share one. */
+const CHUNKS_PER_INSERT = 200;
 
 /** Replaces the document's chunks with new ones from its sections, and returns their count. */
 export async function chunkSections(
@@ -18,6 +20,7 @@ export async function chunkSections(
     'SELECT count(*) FROM documentSections WHERE documentId = ?',
     [document.id]
   );
+  const pendingChunks: TextChunk[] = [];
   let chunkCount = 0;
   for (let ordinal = 0; ordinal < sectionCount; ordinal++) {
     const section = await findDocumentSection(database, document.id, ordinal);
@@ -30,11 +33,15 @@ export async function chunkSections(
       text,
       searchText: createSearchText(text),
     }));
-    await chunkTable.insertAll(database, chunks);
     chunkCount += chunks.length;
+    pendingChunks.push(...chunks);
+    while (pendingChunks.length >= CHUNKS_PER_INSERT) {
+      await chunkTable.insertAll(database, pendingChunks.splice(0, CHUNKS_PER_INSERT));
+    }
     onProgress({ step: 'chunking', completedCount: ordinal + 1, totalCount: sectionCount });
     await yieldToEventLoop(signal);
   }
+  await chunkTable.insertAll(database, pendingChunks);
   return chunkCount;
 }
 

@@ -48,6 +48,15 @@ test('sends nothing while indexing in keyword mode', async () => {
   expect(server.requests).toEqual([]);
 });
 
+test('stores every chunk of a document that needs more than one insert', async () => {
+  const { services } = await setUpKnowledgeBase({
+    settings: { searchMode: 'keyword' },
+    files: [createFileWithChunks(230)],
+  });
+
+  expect(await services.database.selectValue('SELECT count(*) FROM chunks')).toBe(230);
+});
+
 test('shrinks a refused batch and repeats no completed chunk', async () => {
   const { services, server, folderId, getBatchSizes } = await setUpKnowledgeBase();
   server.settings.maxEmbeddingInputCount = 20;
