@@ -21,7 +21,8 @@ export async function indexDocument(
 
   async function saveDocument(changes: Partial<KnowledgeDocument>) {
     await updateDocumentRow(database, document.id, changes);
-    notifyFolderChanged(dependencies, document.folderId);
+    // A notification refetches the folder's documents. Other changes wait for the next state.
+    if (changes.state) notifyFolderChanged(dependencies, document.folderId);
   }
 
   try {

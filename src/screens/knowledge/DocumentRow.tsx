@@ -1,6 +1,7 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import Files from 'lucide-react-native/icons/files';
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,26 +16,26 @@ import {
 } from '../../components';
 import type { ErrorInfo, KnowledgeDocument } from '../../core';
 import { useTranslateError } from '../../i18n';
-import { PDF_MIME, type SkippedFile } from '../../knowledge';
-import { useAppSelector } from '../../state/hooks';
+import { deleteDocument, PDF_MIME, type SkippedFile } from '../../knowledge';
+import { useAppSelector, useServices } from '../../state/hooks';
 import { createStyles } from '../../theme';
 import { useDescribeDocument } from './useDescribeDocument';
 import { getDocumentIcon } from './documentIcon';
 
 interface DocumentRowProps {
   document: KnowledgeDocument;
-  onPress: () => void;
-  onRemove: () => void;
+  onOpen: (documentId: string) => void;
 }
 
-export function DocumentRow(props: DocumentRowProps) {
+/** Memoised, because the whole list renders again whenever one document changes its state. */
+export const DocumentRow = memo(function DocumentRow(props: DocumentRowProps) {
   const { state, error } = props.document;
   if (error) return <FailedDocumentRow {...props} error={error} />;
   if (state === 'chunking' || state === 'embedding') return <RunningDocumentRow {...props} />;
   return <IdleDocumentRow {...props} />;
-}
+});
 
-function IdleDocumentRow({ document, onPress }: DocumentRowProps) {
+function IdleDocumentRow({ document, onOpen }: DocumentRowProps) {
   const { t } = useTranslation('knowledge');
   const describeDocument = useDescribeDocument();
   const emptyPageCount = document.emptyPageNumbers.length;
@@ -50,7 +51,7 @@ function IdleDocumentRow({ document, onPress }: DocumentRowProps) {
           <Badge label={t('documents.queued')} />
         )
       }
-      onPress={onPress}
+      onPress={() => onOpen(document.id)}
     >
       {emptyPageCount > 0 && (
         <Text variant="footnote" color="warning">
@@ -61,7 +62,7 @@ function IdleDocumentRow({ document, onPress }: DocumentRowProps) {
   );
 }
 
-function RunningDocumentRow({ document, onPress }: DocumentRowProps) {
+function RunningDocumentRow({ document, onOpen }: DocumentRowProps) {
   const { t } = useTranslation('knowledge');
   const styles = useStyles();
   const describeDocument = useDescribeDocument();
@@ -87,7 +88,7 @@ function RunningDocumentRow({ document, onPress }: DocumentRowProps) {
         )
       }
       subtitle={renderSubtitle()}
-      onPress={onPress}
+      onPress={() => onOpen(document.id)}
     >
       <View style={styles.progress}>
         <ProgressBar label={document.name} progress={fraction} />
@@ -96,13 +97,10 @@ function RunningDocumentRow({ document, onPress }: DocumentRowProps) {
   );
 }
 
-function FailedDocumentRow({
-  document,
-  error,
-  onPress,
-  onRemove,
-}: DocumentRowProps & { error: ErrorInfo }) {
+function FailedDocumentRow({ document, error, onOpen }: DocumentRowProps & { error: ErrorInfo }) {
   const { t } = useTranslation('knowledge');
+  const services = useServices();
+  const { showError } = useSnackbar();
   // Removing a file that gave no text loses nothing, so it needs no confirmation.
   const isDisposable = document.sectionCount === null && !document.isPasted;
   const isScan = error.code === 'no_text_found' && document.mime === PDF_MIME;
@@ -117,11 +115,11 @@ function FailedDocumentRow({
         isDisposable && (
           <RemoveButton
             label={t('documents.removeNamed', { name: document.name })}
-            onPress={onRemove}
+            onPress={() => deleteDocument(services, document.id).catch(showError)}
           />
         )
       }
-      onPress={onPress}
+      onPress={() => onOpen(document.id)}
     />
   );
 }

@@ -15,12 +15,7 @@ import {
   type Action,
 } from '../../components';
 import type { KnowledgeDocument } from '../../core';
-import {
-  cancelIndexing,
-  deleteDocument,
-  type KnowledgeOverview,
-  type SkippedFile,
-} from '../../knowledge';
+import { cancelIndexing, type KnowledgeOverview, type SkippedFile } from '../../knowledge';
 import { useServices } from '../../state/hooks';
 import { useListDocumentsQuery } from '../../state/knowledgeApi';
 import { createStyles } from '../../theme';
@@ -30,6 +25,7 @@ import { DocumentRow, SkippedFileRow } from './DocumentRow';
 import { DocumentSheet } from './DocumentSheet';
 import { EnabledSwitch } from './EnabledSwitch';
 import { IndexBanner } from './IndexBanner';
+import { StartChatRow } from './StartChatRow';
 
 interface DocumentsTabProps {
   overview: KnowledgeOverview;
@@ -87,11 +83,7 @@ export function DocumentsTab({
 
   function renderRow(row: Row) {
     return 'state' in row ? (
-      <DocumentRow
-        document={row}
-        onPress={() => setOpenDocumentId(row.id)}
-        onRemove={() => deleteDocument(services, row.id).catch(showError)}
-      />
+      <DocumentRow document={row} onOpen={setOpenDocumentId} />
     ) : (
       <SkippedFileRow
         file={row}
@@ -112,6 +104,7 @@ export function DocumentsTab({
             <IndexBanner overview={overview} onChooseModel={onChooseModel} />
             <EnabledSwitch knowledgeBase={overview.knowledgeBase} readyDocuments={readyDocuments} />
             <DestinationNote overview={overview} />
+            {overview.status.availability === 'available' && <StartChatRow folderId={folderId} />}
           </View>
         }
         ListEmptyComponent={

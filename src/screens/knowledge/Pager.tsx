@@ -27,9 +27,11 @@ export function Pager({ label, index, count, onChangeIndex }: PagerProps) {
         disabled={index === 0}
         onPress={() => onChangeIndex(index - 1)}
       />
-      <Text variant="bodySmall" font="medium" color="textSecondary" aria-live="polite">
-        {label}
-      </Text>
+      <View aria-live="polite">
+        <Text variant="bodySmall" font="medium" color="textSecondary">
+          {label}
+        </Text>
+      </View>
       <IconButton
         icon={ChevronRight}
         size={18}
