@@ -222,6 +222,15 @@ describe('calling', () => {
     ]);
   });
 
+  test('keeps the result of a call when the server status cannot be written', async () => {
+    await seedToolServer(services, { tools: [createTool('search')] });
+    await services.database.execute('PRAGMA query_only = ON');
+
+    const runs = await executeRuns(await createRuns());
+
+    expect(runs.map(formatToolResult)).toEqual(['Done']);
+  });
+
   test('passes the error of a tool on to the model', async () => {
     await seedToolServer(services, {
       tools: [createTool('search', () => Promise.reject(new Error('Index is locked')))],

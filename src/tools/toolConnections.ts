@@ -82,11 +82,11 @@ export function createToolConnections(dependencies: ToolConnectionsDependencies)
     let client: McpClient | undefined;
     async function saveStatus(lastError: ErrorInfo | null) {
       const status = lastError ? 'error' : 'ok';
-      await toolServersTable.update(database, server.id, {
-        status,
-        lastError,
-        ...client?.getStoredSession(),
-      });
+      const session = client?.getStoredSession();
+      // A failed write must not replace the outcome of a call, or the model would repeat that call.
+      await Promise.allSettled([
+        toolServersTable.update(database, server.id, { status, lastError, ...session }),
+      ]);
       notifyDataChanged(['ToolServer']);
     }
 
