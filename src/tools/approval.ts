@@ -1,6 +1,7 @@
 import type { Tool, ToolRun, ToolServer } from '../core';
 import type { SqlExecutor } from '../database';
 import { getHost } from '../http';
+import { setToolAutoApprove } from './storedTools';
 import { toolServersTable, toolsTable } from './tables';
 
 export type ToolApprovalDecision = 'allow' | 'deny' | 'always_allow';
@@ -19,4 +20,10 @@ export async function findRunTarget(
 
 export async function isAutoApproved(executor: SqlExecutor, run: ToolRun): Promise<boolean> {
   return (await findRunTarget(executor, run))?.tool.autoApprove ?? false;
+}
+
+/** Applies "Always allow", unless the tool is no longer the one that the card shows. */
+export async function rememberApproval(executor: SqlExecutor, run: ToolRun): Promise<void> {
+  const target = await findRunTarget(executor, run);
+  if (target) await setToolAutoApprove(executor, target.tool.id, true);
 }

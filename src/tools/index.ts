@@ -1,4 +1,4 @@
-export { isAutoApproved, type ToolApprovalDecision } from './approval';
+export { isAutoApproved, rememberApproval, type ToolApprovalDecision } from './approval';
 export {
   createToolServer,
   deleteToolServer,
@@ -6,6 +6,7 @@ export {
   updateToolServer,
 } from './editToolServer';
 export { formatToolResult, isOutcomeUnknown, MAX_RESULT_LENGTH } from './formatToolResult';
+export { indentJson } from './jsonText';
 export { listOfferedTools, type OfferedTool } from './offeredTools';
 export { resolveToolCall } from './resolveToolCall';
 export {

@@ -54,6 +54,12 @@ test('tells the model which argument is invalid', () => {
   );
 });
 
+test('fails a call whose 64-bit id would reach the server rounded', () => {
+  expect(formatToolResult(resolveCall('{"ids":[1234567890123456789]}', {}))).toBe(
+    'Error: an integer above 9007199254740991 must be sent as a string'
+  );
+});
+
 test('reads empty arguments as an empty object', () => {
   expect(resolveCall('', { type: 'object' }).argumentsJson).toBe('{}');
 });

@@ -9,6 +9,7 @@ import {
   type ToolErrorCode,
   type ToolRun,
 } from '../core';
+import { hasRoundedInteger } from './jsonText';
 import type { OfferedTool } from './offeredTools';
 
 const MAX_VIOLATION_COUNT = 10;
@@ -35,6 +36,10 @@ export function resolveToolCall(offeredTools: readonly OfferedTool[], toolCall: 
   const toolArguments = tryParseJson(toolCall.argumentsJson.trim() || '{}');
   if (!isJsonObject(toolArguments)) {
     return failRun(run, 'tool_arguments_invalid', 'the arguments are not a valid JSON object');
+  }
+  if (hasRoundedInteger(toolArguments)) {
+    const detail = `an integer above ${Number.MAX_SAFE_INTEGER} must be sent as a string`;
+    return failRun(run, 'tool_arguments_invalid', detail);
   }
   const violations = findSchemaViolations(tool.definition.inputSchema, toolArguments);
   if (violations.length > 0) {

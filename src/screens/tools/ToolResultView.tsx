@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
 
 import { Footnote } from '../../components';
-import { tryParseJson, type ToolResultItem } from '../../core';
+import type { ToolResultItem } from '../../core';
 import { useServices } from '../../state/hooks';
 import { createStyles } from '../../theme';
+import { indentJson } from '../../tools';
 import { ToolText } from './ToolText';
 
 const MAX_IMAGE_HEIGHT = 360;
@@ -57,9 +58,8 @@ export function ToolResultView({ item, toolName, imagePaths }: ToolResultViewPro
 
 /** Many tools return compact JSON as text, which is indented for reading. */
 function ResultText({ text }: { text: string }) {
-  const json = tryParseJson(text);
-  const isJson = typeof json === 'object';
-  return <ToolText text={isJson ? JSON.stringify(json, null, 2) : text} isJson={isJson} />;
+  const json = indentJson(text);
+  return <ToolText text={json ?? text} isJson={json !== null} />;
 }
 
 const useStyles = createStyles(({ radius }) => ({
