@@ -24,6 +24,19 @@ test('normalizes the fields, and treats a blank auth header as none', () => {
 });
 
 test.each([
+  ['Authorization: Bearer token', 'Authorization', 'Bearer token'],
+  ['X-API-Key: token', 'X-API-Key', 'token'],
+  ['user:password', 'Authorization', 'user:password'],
+])(
+  'reads the pasted text "%s" as the header %s with the value "%s"',
+  (text, authHeaderName, authValue) => {
+    const form = { ...emptyToolServerForm, name: 'Notes', url: 'example.com', authValue: text };
+
+    expect(toolServerFormSchema.parse(form)).toMatchObject({ authHeaderName, authValue });
+  }
+);
+
+test.each([
   [{ url: 'https://other.example.com/mcp' }, true],
   [{ url: 'https://other.example.com/mcp', authValue: 'Bearer new' }, false],
   [{ url: 'https://example.com/sse' }, false],

@@ -4,8 +4,10 @@ import { getOrigin, parseHeaderName, parseHeaderValue, parseUrlInput } from '../
 import { createTextFieldSchema, displayNameSchema } from '../providers';
 
 const DEFAULT_AUTH_HEADER_NAME = 'Authorization';
+/** Without the space, the text is a token such as `user:password`. */
+const HEADER_LINE = /^([\w-]+): +(.+)$/;
 
-export const toolServerFormSchema = z.object({
+const fieldsSchema = z.object({
   name: displayNameSchema,
   url: createTextFieldSchema(parseUrlInput),
   authHeaderName: createTextFieldSchema(text =>
@@ -16,8 +18,10 @@ export const toolServerFormSchema = z.object({
   enabled: z.boolean(),
 });
 
+export const toolServerFormSchema = fieldsSchema.transform(splitHeaderLine);
+
 /** Contains secrets: never dispatch or log it. */
-export type ToolServerForm = z.infer<typeof toolServerFormSchema>;
+export type ToolServerForm = z.infer<typeof fieldsSchema>;
 
 export const emptyToolServerForm: ToolServerForm = {
   name: '',
@@ -36,4 +40,10 @@ export function isAuthMovingToNewOrigin(savedForm: ToolServerForm, form: ToolSer
 /** The value is sent as typed, because some servers do expect a bare token. */
 export function lacksAuthScheme(authHeaderName: string, authValue: string): boolean {
   return authHeaderName === DEFAULT_AUTH_HEADER_NAME && /^\S{8,}$/.test(authValue.trim());
+}
+
+/** Servers document their header as one line, `X-API-Key: token`, which people paste as the value. */
+function splitHeaderLine(form: ToolServerForm): ToolServerForm {
+  const [, authHeaderName, authValue] = HEADER_LINE.exec(form.authValue) ?? [];
+  return authHeaderName && authValue ? { ...form, authHeaderName, authValue } : form;
 }
