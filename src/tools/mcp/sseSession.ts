@@ -1,6 +1,12 @@
 import { AppError, createCancellationError, createEmitter, throwIfCancelled } from '../../core';
 import { isEventStream, postMessage } from './httpMessages';
-import { isResponseTo, parseMessages, type JsonRpcMessage, type JsonRpcRequest } from './jsonRpc';
+import {
+  createRequest,
+  isResponseTo,
+  parseMessages,
+  type JsonRpcMessage,
+  type JsonRpcRequest,
+} from './jsonRpc';
 import {
   createCancelledNotification,
   createInitializeRequest,
@@ -89,6 +95,8 @@ async function initializeSession(
     endSession: stream.close,
     async sendRequest(method, params, options) {
       if (stream.isClosed()) throw new SessionExpiredError();
+      // Its response restarts the idle timeout of the stream, which could otherwise end mid-call.
+      ignoreFailure(postMessage(endpoint, createRequest('ping', {})));
       const request = createTrackedRequest(method, params, options);
       try {
         return await exchangeMessages(endpoint, stream, request, options);
