@@ -1,4 +1,5 @@
 import { deriveId } from '../../src/core';
+import { providerPresets, type PresetId } from '../../src/providers';
 import { setToolAutoApprove } from '../../src/tools';
 import { createTestServices } from '../support/createTestServices';
 import { readActiveBranch, seedChat, sendText } from '../support/seedChat';
@@ -7,24 +8,58 @@ import { seedToolServer } from '../support/seedToolServer';
 
 const toolCall = { name: 'list_events', arguments: { date: '2027-04-30' } };
 
-async function createChatWithTools({ autoApprove }: { autoApprove: boolean }) {
+async function createChatWithTools({
+  autoApprove,
+  presetId,
+}: {
+  autoApprove: boolean;
+  presetId?: PresetId;
+}) {
   const services = await createTestServices();
-  const { server: providerServer, chatModel } = await seedProvider(services);
+  const { server: providerServer, chatModel } = await seedProvider(services, { presetId });
   const { server: toolServer, serverId } = await seedToolServer(services);
   await setToolAutoApprove(services.database, deriveId(serverId, toolCall.name), autoApprove);
   const { chatId } = await seedChat(services, { modelId: chatModel.id, toolsOn: true });
   return { services, providerServer, toolServer, chatId };
 }
 
-test('runs no call after the eighth round', async () => {
-  const { services, providerServer, toolServer, chatId } = await createChatWithTools({
-    autoApprove: true,
+describe.each(providerPresets.map(({ id }) => id))('with the %s preset', presetId => {
+  test('returns the results of parallel calls to the model in order', async () => {
+    const { services, providerServer, chatId } = await createChatWithTools({
+      autoApprove: true,
+      presetId,
+    });
+    providerServer.queueReply({
+      toolCalls: ['2027-05-01', '2027-05-02'].map(date => ({ ...toolCall, arguments: { date } })),
+    });
+
+    await sendText(services, chatId, 'What is on?');
+
+    // The fake provider quotes each result that it received.
+    expect((await readActiveBranch(services, chatId)).at(-1)?.content).toMatch(
+      /No events on 2027-05-01[^]+No events on 2027-05-02/
+    );
   });
-  for (let index = 0; index < 10; index++) providerServer.queueReply({ toolCalls: [toolCall] });
+
+  test('runs no call after the eighth round', async () => {
+    const { services, providerServer, toolServer, chatId } = await createChatWithTools({
+      autoApprove: true,
+      presetId,
+    });
+    for (let index = 0; index < 10; index++) providerServer.queueReply({ toolCalls: [toolCall] });
+
+    await sendText(services, chatId, 'What is on?');
+
+    expect(toolServer.calls).toHaveLength(8);
+  });
+});
+
+test('sends one last request that allows no call after the eighth round', async () => {
+  const { services, providerServer, chatId } = await createChatWithTools({ autoApprove: true });
+  for (let index = 0; index < 8; index++) providerServer.queueReply({ toolCalls: [toolCall] });
 
   await sendText(services, chatId, 'What is on?');
 
-  expect(toolServer.calls).toHaveLength(8);
   expect(providerServer.getRequests('chat').slice(8)).toMatchObject([
     { body: { tool_choice: 'none' } },
   ]);
