@@ -13,6 +13,7 @@ export type ToolErrorCode =
   | 'tool_session_expired'
   | 'tool_request_rejected'
   | 'tool_input_unsupported'
+  | 'tool_definitions_too_long'
   | 'tool_unavailable'
   | 'tool_arguments_invalid';
 

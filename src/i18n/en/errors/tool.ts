@@ -42,6 +42,11 @@ export const toolErrors: ErrorTexts<ToolErrorCode> = {
     title: 'Tool needs more input',
     description: 'The tool asked a question of its own, which Keyfold can’t show.',
   },
+  tool_definitions_too_long: {
+    title: 'Too many tools for this model',
+    description:
+      'With its tools, this needs about {{tokenCount, number}} tokens and {{tokenBudget, number}} fit. Turn some off in Settings → Tool servers, or raise the context limit.',
+  },
   tool_unavailable: {
     title: 'Tool not available',
     description: 'This tool doesn’t exist, was changed or is turned off. Nothing was run.',

@@ -37,6 +37,11 @@ export const toolErrors: ErrorTexts<ToolErrorCode> = {
     title: '工具需要更多输入',
     description: '该工具发起了追问，Keyfold 无法显示。',
   },
+  tool_definitions_too_long: {
+    title: '工具太多，超出模型上限',
+    description:
+      '加上工具约需 {{tokenCount, number}} 个 token，但只能容纳 {{tokenBudget, number}} 个。请在“设置 → 工具服务器”中关闭部分工具，或调高上下文上限。',
+  },
   tool_unavailable: {
     title: '工具不可用',
     description: '该工具不存在、已变更或已关闭，因此没有运行。',
