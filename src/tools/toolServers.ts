@@ -6,7 +6,7 @@ import { toolServersTable } from './tables';
 
 export interface ToolServerSummary extends Pick<
   ToolServer,
-  'id' | 'name' | 'enabled' | 'status' | 'lastError' | 'protocolVersion'
+  'id' | 'name' | 'enabled' | 'status' | 'lastError'
 > {
   host: string;
   toolCount: number;
@@ -21,8 +21,7 @@ export async function listToolServers(executor: SqlExecutor): Promise<ToolServer
      GROUP BY toolServers.id ORDER BY toolServers.name COLLATE NOCASE`
   );
   return rows.map(row => {
-    const { id, name, url, enabled, status, lastError, protocolVersion } =
-      toolServersTable.decodeRow(row);
+    const { id, name, url, enabled, status, lastError } = toolServersTable.decodeRow(row);
     const { toolCount, enabledToolCount } = row;
     return {
       id,
@@ -31,7 +30,6 @@ export async function listToolServers(executor: SqlExecutor): Promise<ToolServer
       enabled,
       status,
       lastError,
-      protocolVersion,
       toolCount,
       enabledToolCount,
     };

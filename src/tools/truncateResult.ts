@@ -1,4 +1,5 @@
 import type { ToolResultItem, ToolRun } from '../core';
+import { truncateText } from '../text';
 import { formatResultItem, ITEM_SEPARATOR, MAX_RESULT_LENGTH } from './formatToolResult';
 
 /** Keeps as much of `items` as the model may receive. */
@@ -23,6 +24,5 @@ export function truncateResult(
 
 function shortenItem(item: ToolResultItem, excessLength: number): ToolResultItem[] {
   if (!('text' in item) || item.text.length <= excessLength) return [];
-  // Providers reject text that ends in half of a surrogate pair.
-  return [{ ...item, text: item.text.slice(0, -excessLength).replace(/[\uD800-\uDBFF]$/, '') }];
+  return [{ ...item, text: truncateText(item.text, item.text.length - excessLength) }];
 }

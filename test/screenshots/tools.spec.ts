@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { endpoints } from '../../dev/endpoints';
 import type { FakeServers } from '../../dev/fakeServers';
 import { generateTools, startFakeToolServer } from '../../dev/fakeToolServer';
 import { addToolServer } from '../../dev/sampleData/tools';
-import type { ToolRun } from '../../src/core';
+import { MAX_TOOL_ROUNDS, type ToolRun } from '../../src/core';
 import type { Services } from '../../src/services';
 import {
   createToolServer,
@@ -11,7 +12,7 @@ import {
   listOfferedTools,
   resolveToolCall,
 } from '../../src/tools';
-import { seedChat } from '../support/seedChat';
+import { seedChat, sendText } from '../support/seedChat';
 import { seedProvider } from '../support/seedProvider';
 import { expect, test } from './fixtures';
 
@@ -52,6 +53,13 @@ test('adding a server', async ({ page, openApp, fakeServers, capture }) => {
   await capture('editor-auth-refused');
 
   await authField.fill(fakeServers.toolServer.authValue);
+  await page.route(`**${endpoints.httpProxy}`, () => {});
+  await pressButton(page, 'Connect');
+  await expect(page.getByText('Contacting')).toBeVisible();
+  await capture('editor-connecting');
+
+  await pressButton(page, 'Cancel');
+  await page.unrouteAll();
   await pressButton(page, 'Connect');
   await page.getByRole('switch', { name: 'Auto-approve create_event' }).click();
   await page.getByRole('checkbox', { name: 'Enable delete_event' }).click();
@@ -164,4 +172,23 @@ test('calls without a result', async ({ page, openApp, fakeServers, capture }) =
   await pressButton(page, /Book the check-out/);
   await pressButton(page, /Timed out/);
   await capture('call-states');
+});
+
+test('the round limit', async ({ page, openApp, fakeServers, capture }) => {
+  const { queueReply } = fakeServers.providerServer;
+  for (let round = 1; round <= MAX_TOOL_ROUNDS; round++) {
+    queueReply({ toolCalls: [{ name: 'list_events', arguments: { date: `2027-05-0${round}` } }] });
+  }
+  queueReply({ content: 'The first eight days of May are free.' });
+  await openApp(async services => {
+    const { chatId } = await seedChat(services, await seedCalendar(services, fakeServers));
+    services.chatTurns.subscribe(event => {
+      if (event.type === 'approval_requested')
+        services.chatTurns.decideToolCall(event.messageId, 'allow');
+    });
+    await sendText(services, chatId, 'Check every day of May.');
+  });
+  await pressButton(page, /Book the check-out/);
+  await expect(page.getByText('Tool limit reached')).toBeVisible();
+  await capture('round-limit');
 });

@@ -112,7 +112,6 @@ export function ToolList({ server, header, footer }: ToolListProps) {
           {footer}
         </View>
       }
-
       windowSize={7}
     />
   );

@@ -53,7 +53,6 @@ export const ToolRow = memo(function ToolRow({
                 <Switch
                   accessibilityLabel={t('toolList.autoApproveTool', { name: tool.name })}
                   value={tool.autoApprove}
-
                   onValueChange={autoApprove => onAutoApproveChange(tool.id, autoApprove)}
                 />
               )
