@@ -85,6 +85,7 @@ export const home = {
     documents_other: 'Its knowledge base and {{count, number}} documents will be deleted.',
     chats_one: 'What about its chat?',
     chats_other: 'What about its {{count, number}} chats?',
+    sentenceSeparator: ' ',
     unfile: 'Move chats to Unfiled',
     delete: 'Delete the chats too',
   },

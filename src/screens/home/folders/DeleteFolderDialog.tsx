@@ -22,7 +22,7 @@ export function DeleteFolderDialog({ folder, onClose }: { folder: Folder; onClos
       documentCount > 0 && t('documents', { count: documentCount }),
       chatCount > 0 && t('chats', { count: chatCount }),
     ];
-    return sentences.filter(Boolean).join(' ') || t('empty');
+    return sentences.filter(Boolean).join(t('sentenceSeparator')) || t('empty');
   }
 
   return (

@@ -9,6 +9,7 @@ import { toPlainText } from '../../../markdown';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useAppSelector } from '../../../state/hooks';
 import { selectChatActivity } from '../../../state/turnsSlice';
+import { useIsLargeText } from '../../../theme';
 import { ChatAvatar } from '../ChatAvatar';
 import { useMessageText } from '../homeHooks';
 import { useOpenOverlay } from '../overlayContext';
@@ -21,6 +22,8 @@ export function ChatRow({ chat, depth }: { chat: ChatSummary; depth: number }) {
   const navigation = useAppNavigation();
   const openOverlay = useOpenOverlay();
   const activity = useAppSelector(state => selectChatActivity(state, chat.id));
+  const isLargeText = useIsLargeText();
+  const time = formatRecentTime(chat.activeAt);
   const title = chat.title || t('newChat');
 
   const status = activity !== 'idle' && (
@@ -37,7 +40,8 @@ export function ChatRow({ chat, depth }: { chat: ChatSummary; depth: number }) {
         {activity === 'replying' && <Spinner size={12} />}
       </>
     ),
-    caption: formatRecentTime(chat.activeAt),
+    // With large text, a row shows its `value` below the title.
+    ...(isLargeText ? { value: time } : { caption: time }),
     onPress: () => navigation.navigate('Chat', { chatId: chat.id }),
     onLongPress: () => openOverlay({ type: 'chat_actions', chatId: chat.id }),
   };

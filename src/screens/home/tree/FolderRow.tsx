@@ -4,12 +4,13 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Folder from 'lucide-react-native/icons/folder';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, IconButton, ListItem, RowDivider, Text, useSnackbar } from '../../../components';
 import type { FolderNode } from '../../../folders';
 import { useFormatters } from '../../../i18n';
 import { useSetFolderExpandedMutation } from '../../../state/homeApi';
+import { useIsLargeText } from '../../../theme';
 import { KnowledgeBadge } from '../../knowledge/KnowledgeBadge';
 import { useOpenOverlay } from '../overlayContext';
 import { Indent } from './Indent';
@@ -27,6 +28,8 @@ export function FolderRow({ folder, chatCount, onToggled }: FolderRowProps) {
   const openOverlay = useOpenOverlay();
   const [setFolderExpanded] = useSetFolderExpandedMutation();
   const { id, name, isExpanded } = folder;
+  const isLargeText = useIsLargeText();
+  const badge = <KnowledgeBadge folderId={id} />;
   const openActions = () => openOverlay({ type: 'folder_actions', folder });
 
   return (
@@ -53,7 +56,7 @@ export function FolderRow({ folder, chatCount, onToggled }: FolderRowProps) {
         onLongPress={openActions}
         control={
           <>
-            <KnowledgeBadge folderId={id} />
+            {!isLargeText && badge}
             <IconButton
               icon={Ellipsis}
               label={t('folder.actions', { name })}
@@ -64,8 +67,12 @@ export function FolderRow({ folder, chatCount, onToggled }: FolderRowProps) {
           </>
         }
       />
+      {isLargeText && <View style={styles.badgeLine}>{badge}</View>}
     </>
   );
 }
 
-const styles = StyleSheet.create({ count: { flexShrink: 0 } });
+const styles = StyleSheet.create({
+  count: { flexShrink: 0 },
+  badgeLine: { alignItems: 'flex-end', paddingHorizontal: 14 },
+});
