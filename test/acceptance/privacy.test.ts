@@ -8,7 +8,7 @@ import { listServerTools, setToolAutoApprove } from '../../src/tools';
 import { exportUsage, listRequests } from '../../src/usage';
 import { createCharacterDraft, createVersion3Card } from '../fixtures/cards';
 import { relaunchPlatform } from '../support/createTestPlatform';
-import { createTestServices, type TestServices } from '../support/createTestServices';
+import { createTestServices } from '../support/createTestServices';
 import { findFilesContaining } from '../support/findFilesContaining';
 import { seedChat, sendText } from '../support/seedChat';
 import { createImageRequest } from '../support/seedImages';
