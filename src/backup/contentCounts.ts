@@ -11,7 +11,7 @@ export async function countContents(executor: SqlExecutor): Promise<ContentCount
   const countRows = (source: string) =>
     executor.selectValue<number>(`SELECT count(*) FROM ${source}`);
   return {
-    chats: await countRows('chats WHERE lastMessageAt IS NOT NULL'),
+    chats: await countRows(`chats WHERE lastMessageAt IS NOT NULL OR draftText != ''`),
     documents: await countRows('documents'),
     characters: await countRows('characters'),
     images: await countRows('generatedImages'),

@@ -78,7 +78,7 @@ test.each<[string, EditFile, RegExp]>([
     /trigger extra/,
   ],
   ['an added view', runSql('CREATE VIEW extra AS SELECT 1'), /view extra/],
-  ['a missing column', runSql('ALTER TABLE chats DROP COLUMN draftText'), /table chats/],
+  ['a missing column', runSql('ALTER TABLE chats DROP COLUMN toolsOn'), /table chats/],
   ['a missing parent row', runSql('DELETE FROM providers'), /missing row of providers/],
   ['invalid JSON', runSql(`UPDATE messages SET citations = '['`), /messages.citations/],
   ['JSON of another type', runSql(`UPDATE models SET caps = '7'`), /models.caps/],
@@ -94,6 +94,7 @@ test.each<[string, EditFile, RegExp]>([
     runSql(`DELETE FROM messages; UPDATE chats SET id = '..' WHERE title = 'Deposit'`),
     /chats.id/,
   ],
+  ['a negative rowid', runSql('UPDATE providers SET rowid = -1'), /providers.rowid/],
   ['a cycle of messages', runSql('UPDATE messages SET parentId = id'), /own ancestor/],
 ])('refuses %s and changes nothing', async (_description, editFile, expectedDetail) => {
   const { file, target, expectedDump } = await setUpImport();
@@ -119,16 +120,14 @@ test.each(['formatVersion', 'schemaVersion'])('refuses a newer %s before any wri
 
 test('refuses an archive that declares more than 4 GB', async () => {
   const { file, target } = await setUpImport();
-  jest
-    .spyOn(target.archiver, 'listEntries')
-    .mockResolvedValue([
-      {
-        path: 'manifest.json',
-        byteCount: 4 * 1024 ** 3 + 1,
-        isDirectory: false,
-        isEncrypted: false,
-      },
-    ]);
+  jest.spyOn(target.archiver, 'listEntries').mockResolvedValue([
+    {
+      path: 'manifest.json',
+      byteCount: 4 * 1024 ** 3 + 1,
+      isDirectory: false,
+      isEncrypted: false,
+    },
+  ]);
 
   await expect(importFile(target, file)).rejects.toMatchObject({
     code: 'archive_too_large',

@@ -1,5 +1,6 @@
 import { createTestServices } from '../../test/support/createTestServices';
-import { fullTextIndexNames, localTableNames, tableRules } from './tableRules';
+import { fullTextIndexNames } from '../database';
+import { localTableNames, tableRules } from './tableRules';
 
 test('has a rule for every table of the schema', async () => {
   const { database } = await createTestServices();

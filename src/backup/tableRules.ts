@@ -98,9 +98,6 @@ export const tableRules: readonly TableRule[] = [
 /** Tables that describe one install. An export empties them, and an import ignores them. */
 export const localTableNames = ['orphanedFiles', 'requestLogEntries'] as const;
 
-/** Triggers update these tables while their content tables are merged. */
-export const fullTextIndexNames = ['chatSearch', 'messageSearch', 'chunkSearch'] as const;
-
 export interface Column {
   name: string;
   type: 'TEXT' | 'INTEGER' | 'REAL' | 'BLOB';

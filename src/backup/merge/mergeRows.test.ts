@@ -1,6 +1,7 @@
 import {
   cloneInstall,
   dumpInstall,
+  editSnapshot,
   exportFile,
   importFile,
   withKeys,
@@ -72,6 +73,21 @@ test('keeps the chats that each side added under the same rowNumber', async () =
 
   const chats = await chatTable.select(target.database, 'ORDER BY title');
   expect(chats.map(chat => chat.title)).toEqual(['Imported', 'Local', 'Test chat']);
+});
+
+test('imports a message whose parent is stored a thousand rows after it', async () => {
+  const source = await createTestServices();
+  const messages = Array.from({ length: 1000 }, (_, index) => `Message ${index}`);
+  const { chatId } = await seedChat(source, { modelId: 'model', messages });
+  const file = await editSnapshot(
+    await exportFile(source),
+    'UPDATE messages SET rowNumber = 1001 WHERE rowNumber = 1'
+  );
+  const target = await createTestServices();
+
+  await importFile(target, file);
+
+  expect(await readActiveBranch(target, chatId)).toHaveLength(1000);
 });
 
 test('shows imported messages that continue a chat whose local row is newer', async () => {

@@ -1,8 +1,8 @@
-import { throwIfCancelled } from '../../core';
 import type { SqlExecutor } from '../../database';
-import { listColumns, tableRules, type TableRule } from '../tableRules';
+import { tableRules } from '../tableRules';
 import type { TaskOptions } from '../types';
 import { finishDocumentMerge, startDocumentMerge } from './mergeDocuments';
+import { mergeTable } from './mergeTable';
 import { assertMessagesAcyclic, breakFolderCycles, revealMergedMessages } from './repairTrees';
 
 /** Merges the database attached as `backup`, and returns the number of added and replaced rows. */
@@ -10,14 +10,16 @@ export async function mergeRows(
   transaction: SqlExecutor,
   { signal, onProgress }: TaskOptions
 ): Promise<number> {
+  // A row's parent can be in a later batch. `verifyRows` has shown that it exists, so the deferred
+  // check cannot fail the commit.
+  await transaction.execute('PRAGMA defer_foreign_keys = ON');
   await clearAutoApproveOfReplacedServers(transaction);
   const indexStates = await startDocumentMerge(transaction);
 
   let changedRowCount = 0;
   for (const [index, rule] of tableRules.entries()) {
     onProgress?.({ step: 'merging', fraction: index / tableRules.length });
-    changedRowCount += await mergeTable(transaction, rule);
-    throwIfCancelled(signal);
+    changedRowCount += await mergeTable(transaction, rule, signal);
   }
 
   await restoreClearedReferences(transaction);
@@ -26,34 +28,6 @@ export async function mergeRows(
   await assertMessagesAcyclic(transaction);
   await revealMergedMessages(transaction);
   return changedRowCount;
-}
-
-async function mergeTable(transaction: SqlExecutor, rule: TableRule): Promise<number> {
-  const { name, strategy, keyColumn = 'id' } = rule;
-  const columnNames = (await listColumns(transaction, name)).map(column => column.name);
-  const condition = strategy === 'with_document' ? `${keyColumn} IN importedDocumentIds` : 'TRUE';
-  const conflictClauses = {
-    newer_wins: `ON CONFLICT (${keyColumn}) DO UPDATE SET ${formatAssignments(rule, columnNames)}
-      WHERE excluded.updatedAt > ${name}.updatedAt`,
-    add_missing: `ON CONFLICT (${keyColumn}) DO NOTHING`,
-    with_document: '',
-  };
-  // Lists break ties by rowid, so the rows keep their order.
-  return transaction.execute(
-    `INSERT INTO main.${name} (${columnNames.join(', ')})
-     SELECT ${columnNames.join(', ')} FROM backup.${name} WHERE ${condition} ORDER BY rowid
-     ${conflictClauses[strategy]}`
-  );
-}
-
-function formatAssignments(
-  { keyColumn = 'id', updateExpressions }: TableRule,
-  columnNames: readonly string[]
-): string {
-  return columnNames
-    .filter(name => name !== keyColumn)
-    .map(name => `${name} = ${updateExpressions?.[name] ?? `excluded.${name}`}`)
-    .join(', ');
 }
 
 /** `ON DELETE SET NULL` does not change `updatedAt`, so the imported row did not replace these. */

@@ -1,8 +1,8 @@
 import { deleteUnusedChats } from '../../chat';
-import { openDatabase, purgeDeletedTerms } from '../../database';
+import { fullTextIndexNames, openDatabase, purgeDeletedTerms } from '../../database';
 import { listSecretReferences } from '../secretReferences';
 import { listStoredPaths } from '../storedFiles';
-import { fullTextIndexNames, localTableNames } from '../tableRules';
+import { localTableNames } from '../tableRules';
 import type { BackupDependencies } from '../types';
 import { withDatabase } from './withDatabase';
 

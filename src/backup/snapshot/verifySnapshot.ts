@@ -43,7 +43,9 @@ export async function verifyRows(snapshot: SqlExecutor): Promise<void> {
       column => `WHEN NOT (${createColumnCheck(rule, column)}) THEN '${column.name}'`
     );
     const invalidRow = await snapshot.selectFirst<{ columnName: string }>(
-      `SELECT CASE ${cases.join(' ')} END AS columnName
+      `SELECT CASE
+         WHEN rowid NOT BETWEEN 1 AND ${Number.MAX_SAFE_INTEGER} THEN 'rowid' ${cases.join(' ')}
+       END AS columnName
        FROM ${rule.name} WHERE columnName IS NOT NULL LIMIT 1`
     );
     if (invalidRow) throw new Error(`${rule.name}.${invalidRow.columnName} has an invalid value`);

@@ -33,6 +33,6 @@ export function CountPanel({ counts }: { counts: ContentCounts }) {
 
 const useStyles = createStyles(({ spacing }) => ({
   cells: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.space4 },
-  cell: { width: '25%', alignItems: 'center', paddingVertical: spacing.space8 },
+  cell: { flexGrow: 1, alignItems: 'center', paddingVertical: spacing.space8 },
   wideCell: { width: '50%' },
 }));
