@@ -11,7 +11,7 @@ import type { ImportOptions } from '../../src/backup/importBackup';
 import { listSecretReferences } from '../../src/backup/secretReferences';
 import { listColumns, tableRules } from '../../src/backup/tableRules';
 import { DATABASE_FILE_NAME } from '../../src/database';
-import type { SqlRow } from '../../src/platform';
+import type { ShareSheet, SqlRow } from '../../src/platform';
 import type { Services } from '../../src/services';
 import { createTemporaryDirectory } from './createTemporaryDirectory';
 import { createTestServices, type TestServices } from './createTestServices';
@@ -23,6 +23,21 @@ export const withoutKeys: ExportRequest = { includesKeys: false, passphrase: '' 
 export async function exportFile(services: TestServices, request = withoutKeys) {
   await exportBackup(services, request);
   return services.platform.device.sharedFiles.at(-1)!;
+}
+
+/** Writes the archive to the absolute `archivePath`, without reading it into memory. */
+export async function exportToPath(
+  services: Services,
+  request: ExportRequest,
+  archivePath: string
+) {
+  const shareSheet: ShareSheet = {
+    async shareFiles([file]) {
+      await fs.promises.copyFile(services.fileSystem.getAbsolutePath(file!.path), archivePath);
+      return 'shared';
+    },
+  };
+  await exportBackup({ ...services, shareSheet }, request);
 }
 
 /** By default, enters `PASSPHRASE` and confirms the summary. */
