@@ -55,7 +55,10 @@ export function DocumentsTab({
   const contentStyle = useListContentStyle();
   const services = useServices();
   const { showError } = useSnackbar();
-  const documentsQuery = useListDocumentsQuery(folderId);
+  // Indexing refetches often. Without `isFetching`, only changed data renders the list again.
+  const documentsQuery = useListDocumentsQuery(folderId, {
+    selectFromResult: ({ data, error }) => ({ data, error }),
+  });
   const [openDocumentId, setOpenDocumentId] = useState<string | null>(null);
   const documents = documentsQuery.data;
   if (!documents) return <QueryStatus query={documentsQuery} />;

@@ -19,7 +19,9 @@ export function KnowledgeBaseScreen({ route }: ScreenProps<'KnowledgeBase'>) {
   const { folderId } = route.params;
   const { t } = useTranslation(['knowledge', 'common']);
   const styles = useStyles();
-  const overviewQuery = useGetKnowledgeOverviewQuery(folderId);
+  const overviewQuery = useGetKnowledgeOverviewQuery(folderId, {
+    selectFromResult: ({ data, error }) => ({ data, error }),
+  });
   const { data: folderNames } = useListFolderNamesQuery(folderId);
   const [activeTab, setActiveTab] = useState<(typeof tabs)[number]>('documents');
   const [openSheet, setOpenSheet] = useState<'menu' | 'model' | 'search' | null>(null);
