@@ -14,6 +14,7 @@ const lineArbitrary = fc
       ...['', '', '', 'text', '中文**“粗体”**', '# Title', '#tag', '---', '===', '-', '[x] task'],
       ...['**bold', 'end** *a*', '`code', '[1]', '[a](https://example.com)', '$x^2$', '$5'],
       ...['```', '```js', '````', '~~~', '$$', '$$x$$', '$$ a=b', '\\[', '\\]', '$$x$$ text'],
+      ...['\\begin{align}', '\\end{align}', '*a. *', '```md'],
       ...['| a | b |', '|---|--:|', 'a | b', '| a | b |\n|---|---|\n| 1 | a longer cell |']
     ),
     fc.constantFrom('\n', '\n', '\n', '\r\n')

@@ -3,9 +3,12 @@ import cjkFriendlyPlugin from 'markdown-it-cjk-friendly';
 
 import { blockMathPlugin } from './plugins/blockMath';
 import { citationsPlugin } from './plugins/citations';
+import { closingDelimitersPlugin } from './plugins/closingDelimiters';
+import { horizontalRulesPlugin } from './plugins/horizontalRules';
 import { inlineMathPlugin } from './plugins/inlineMath';
 import { lineBreakTagsPlugin } from './plugins/lineBreakTags';
 import { literalDelimitersPlugin } from './plugins/literalDelimiters';
+import { nestedFencesPlugin } from './plugins/nestedFences';
 import { tablePipesPlugin } from './plugins/tablePipes';
 import { taskListsPlugin } from './plugins/taskLists';
 import { unfinishedSyntaxPlugin } from './plugins/unfinishedSyntax';
@@ -17,6 +20,9 @@ export const markdownIt = new MarkdownIt({ html: false, typographer: false, link
   .use(citationsPlugin)
   .use(lineBreakTagsPlugin)
   .use(literalDelimitersPlugin)
+  .use(closingDelimitersPlugin)
+  .use(horizontalRulesPlugin)
+  .use(nestedFencesPlugin)
   .use(tablePipesPlugin)
   .use(taskListsPlugin)
   .use(unfinishedSyntaxPlugin);

@@ -27,6 +27,7 @@ describe('ordinary text', () => {
     '"Quotes" -- (c) ...',
     '[Alice]: Hello',
     'About ~5 to ~10 minutes',
+    '好呀~~我们走吧~~',
     'First line\nSecond line',
   ])('keeps %j unchanged', text => {
     expect(serializeMarkdown(text)).toBe(`<p>${text}</p>`);
@@ -37,6 +38,16 @@ describe('ordinary text', () => {
   });
 });
 
+test.each(['---', '==='])('reads %s directly below a paragraph as a rule', rule => {
+  expect(serializeMarkdown(`She left.\n${rule}\nDawn.`)).toBe('<p>She left.</p><hr><p>Dawn.</p>');
+});
+
+test('keeps a code fence inside a markdown fence of the same length', () => {
+  expect(serializeMarkdown('```markdown\n```sh\nls\n```\n```\nDone')).toBe(
+    '<code_block>```sh\nls\n```\n</code_block><p>Done</p>'
+  );
+});
+
 describe('emphasis', () => {
   test.each([
     ['请看**“第三章”**的例题', '请看<b>“第三章”</b>的例题'],
@@ -45,6 +56,12 @@ describe('emphasis', () => {
     ['*smiles*(softly) **Step**1', '<i>smiles</i>(softly) <b>Step</b>1'],
     ['**yes**/**no**', '<b>yes</b>/<b>no</b>'],
     ['***both*** and ~~old~~', '<b><i>both</i></b> and <s>old</s>'],
+    ['**Note:**text', '<b>Note:</b>text'],
+    ['**Note: **text', '<b>Note: </b>text'],
+    ['*She nods.*Yes.', '<i>She nods.</i>Yes.'],
+    ['*She nods. *"Yes." *She goes. *', '<i>She nods. </i>"Yes." <i>She goes. </i>'],
+    ['*No. *Never* again.*', '<i>No. </i><i>Never</i><i> again.</i>'],
+    ['我~~才不喜欢呢~~很喜欢', '我<s>才不喜欢呢</s>很喜欢'],
     ['__bold__', '<b>bold</b>'],
     ['**$5** or **$6**', '<b>$5</b> or <b>$6</b>'],
   ])('parses %j', (source, expected) => {
@@ -99,6 +116,26 @@ describe('math', () => {
     expect(serializeMarkdown('So: $$\nx = 1\n$$')).toBe(
       '<p>So: <math_inline>x = 1</math_inline></p>'
     );
+  });
+
+  test('parses an environment without delimiters as a block', () => {
+    const tex = '\\begin{align*}\na &= b \\\\\nc &= d\n\\end{align*}';
+
+    expect(serializeMarkdown(`So:\n${tex}\nDone`)).toBe(
+      `<p>So:</p><math_block>${tex}</math_block><p>Done</p>`
+    );
+  });
+
+  test('keeps an environment in a formula that opens at the end of a line of text', () => {
+    const tex = '\\begin{cases} a \\end{cases}';
+
+    expect(serializeMarkdown(`So: $$\n${tex}\n$$`)).toBe(
+      `<p>So: <math_inline>${tex}</math_inline></p>`
+    );
+  });
+
+  test('parses a block directly after a list marker', () => {
+    expect(serializeMarkdown('- $$x = 1$$')).toBe('<li><math_block>x = 1</math_block></li>');
   });
 
   test('parses a block in a list item', () => {
@@ -184,11 +221,16 @@ describe('tables', () => {
   test.each([
     ['| `a | b` | c |', '<code_inline>a | b</code_inline>|c'],
     ['| $|x|$ | c |', '<math_inline>|x|</math_inline>|c'],
+    ['| \\(|x|\\) | c |', '<math_inline>|x|</math_inline>|c'],
     ['|$5|$6|', '$5|$6'],
   ])('keeps both cells of %j', (row, expected) => {
     expect(serializeMarkdown(`| 1 | 2 |\n|---|---|\n${row}`)).toBe(
       `<table>1|2\n${expected}</table>`
     );
+  });
+
+  test('ends at a line without a pipe', () => {
+    expect(serializeMarkdown('| a |\n|---|\n| b |\nText')).toBe('<table>a\nb</table><p>Text</p>');
   });
 
   test('reads the alignment of each column', () => {

@@ -14,6 +14,8 @@ test.each([
   String.raw`\boxed{\boldsymbol{x} \in \mathbb{R}^n}`,
   String.raw`\ce{2H2 + O2 -> 2H2O}`,
   String.raw`\text{面积} = \pi r^2`,
+  String.raw`f \coloneqq \begin{dcases} 1 & x > 0 \end{dcases}`,
+  String.raw`\argmax_{\bm{x} \in \R^n} 30\degree`,
 ])('typesets %s', tex => {
   expect(typesetFormula(tex, true)?.svg).toMatch(/^<svg .*<path .*<\/svg>$/);
 });
@@ -25,6 +27,10 @@ test.each([
   String.raw`\rule{500em}{500em}`,
 ])('returns null for %j', tex => {
   expect(typesetFormula(tex, true)).toBeNull();
+});
+
+test('breaks a line outside an environment', () => {
+  expect(typesetFormula(String.raw`a \\ b`, true)?.heightEm).toBeGreaterThan(2);
 });
 
 test('converts a formula only once', () => {

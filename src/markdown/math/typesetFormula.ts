@@ -19,12 +19,18 @@ const tagPattern = /\\tag\*?\{([^{}]*)\}/g;
 
 const formulaCache = new Map<string, Formula | null>();
 
+function adaptTex(source: string): string {
+  // MathJax aligns `\tag` to the page, which gives the SVG no width of its own.
+  const tex = source.replace(tagPattern, '\\qquad\\text{($1)}');
+  // MathJax ignores a line break outside an environment.
+  return tex.includes('\\\\') && !tex.includes('\\begin') ? `\\displaylines{${tex}}` : tex;
+}
+
 function createFormula(tex: string, isDisplay: boolean): Formula | null {
   if (tex.length > MAX_TEX_LENGTH) return null;
   let svg: string;
   try {
-    // MathJax aligns `\tag` to the page, which gives the SVG no width of its own.
-    svg = adaptSvg(convertTexToSvg(tex.replace(tagPattern, '\\qquad\\text{($1)}'), isDisplay));
+    svg = adaptSvg(convertTexToSvg(adaptTex(tex), isDisplay));
   } catch {
     return null;
   }

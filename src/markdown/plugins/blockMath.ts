@@ -1,6 +1,6 @@
 import type { MarkdownIt, StateBlock } from 'markdown-it';
 
-import { getEnvironment } from './parserState';
+import { getEnvironment, getLineText, isOutdented } from './parserState';
 import { hasTexSyntax } from './texSyntax';
 
 const MAX_LINE_COUNT = 60;
@@ -9,25 +9,26 @@ const closingDelimiters = new Map([
   ['$$', '$$'],
   ['\\[', '\\]'],
 ]);
+const environmentStartPattern =
+  /^\\begin\{((?:equation|align(?:at|ed)?|gather(?:ed)?|multline|eqnarray|cases|array|[pbBvV]?matrix)\*?)\}/;
 const trailingPunctuationPattern = /^[.,;。，；]?$/;
+
+interface FormulaDelimiters {
+  opening: string;
+  closing: string;
+  /** The delimiters are `\begin` and `\end` commands, which belong to the formula. */
+  isEnvironment: boolean;
+}
 
 interface FormulaLines {
   lines: string[];
   isStreaming: boolean;
 }
 
-function getLineText(state: StateBlock, line: number): string {
-  return state.src.slice(state.bMarks[line], state.eMarks[line]).trim();
-}
-
-function isOutdented(state: StateBlock, line: number): boolean {
-  return !state.isEmpty(line) && (state.sCount[line] ?? 0) < state.blkIndent;
-}
-
 /** Returns `text` without `closingDelimiter`, or `null` if more than punctuation follows it. */
 function removeClosingDelimiter(text: string, closingDelimiter: string): string | null {
   const index = text.indexOf(closingDelimiter);
-  const suffix = text.slice(index + DELIMITER_LENGTH);
+  const suffix = text.slice(index + closingDelimiter.length);
   return trailingPunctuationPattern.test(suffix) ? text.slice(0, index) + suffix : null;
 }
 
@@ -39,26 +40,36 @@ function isFormulaStart(text: string, closingDelimiter: string): boolean {
   return text === '' || hasTexSyntax(text);
 }
 
-/** Whether the paragraph before `line` has an unmatched `$$`, as in "So: $$", "x = 1", "$$". */
-function closesInlineFormula(state: StateBlock, line: number): boolean {
-  if (state.parentType !== 'paragraph' || getLineText(state, line) !== '$$') return false;
+function readDelimiters(firstLine: string): FormulaDelimiters | null {
+  const [command, name] = environmentStartPattern.exec(firstLine) ?? [];
+  if (command) return { opening: command, closing: `\\end{${name}}`, isEnvironment: true };
+
+  const opening = firstLine.slice(0, DELIMITER_LENGTH);
+  const closing = closingDelimiters.get(opening);
+  if (!closing || !isFormulaStart(firstLine.slice(DELIMITER_LENGTH), closing)) return null;
+  return { opening, closing, isEnvironment: false };
+}
+
+/** Whether the paragraph before `line` has an unclosed formula, as in "So: $$", "x = 1", "$$". */
+function isInInlineFormula(state: StateBlock, line: number): boolean {
+  if (state.parentType !== 'paragraph') return false;
   const paragraph = state.src.slice(state.bMarks[state.line], state.bMarks[line]);
   const delimiterCount = paragraph.split('$$').length - 1;
-  return delimiterCount % 2 === 1;
+  return delimiterCount % 2 === 1 || paragraph.lastIndexOf('\\[') > paragraph.lastIndexOf('\\]');
 }
 
 function readFormulaLines(
   state: StateBlock,
   startLine: number,
   endLine: number,
-  closingDelimiter: string
+  { opening, closing }: FormulaDelimiters
 ): FormulaLines | null {
   const lines: string[] = [];
   for (let line = startLine; line < endLine; line++) {
     if (lines.length === MAX_LINE_COUNT || isOutdented(state, line)) return null;
-    const text = getLineText(state, line).slice(line === startLine ? DELIMITER_LENGTH : 0);
-    if (text.includes(closingDelimiter)) {
-      const lastLine = removeClosingDelimiter(text, closingDelimiter);
+    const text = getLineText(state, line).slice(line === startLine ? opening.length : 0);
+    if (text.includes(closing)) {
+      const lastLine = removeClosingDelimiter(text, closing);
       return lastLine === null ? null : { lines: [...lines, lastLine], isStreaming: false };
     }
     // Formulas do not nest, so a second opening bracket means that this one is never closed.
@@ -76,25 +87,26 @@ function parseBlockMath(
   isSilent: boolean
 ): boolean {
   const firstLine = getLineText(state, startLine);
-  const closingDelimiter = closingDelimiters.get(firstLine.slice(0, DELIMITER_LENGTH));
-  if (!closingDelimiter || !isFormulaStart(firstLine.slice(DELIMITER_LENGTH), closingDelimiter)) {
-    return false;
-  }
+  const delimiters = readDelimiters(firstLine);
+  if (!delimiters) return false;
+  const { opening, closing, isEnvironment } = delimiters;
+  const canContinueFormula = isEnvironment || firstLine === '$$';
   // The first line alone ends the preceding block, so later lines cannot change a frozen block.
-  if (isSilent) return !closesInlineFormula(state, startLine);
+  if (isSilent) return !(canContinueFormula && isInInlineFormula(state, startLine));
 
-  const formula = readFormulaLines(state, startLine, endLine, closingDelimiter);
+  const formula = readFormulaLines(state, startLine, endLine, delimiters);
   if (!formula) return false;
 
   state.line = startLine + formula.lines.length;
   const token = state.push('math_block', '', 0);
-  token.content = formula.lines.join('\n').trim();
+  const tex = formula.lines.join('\n');
+  token.content = isEnvironment ? opening + tex + closing : tex.trim();
   token.meta = { isStreaming: formula.isStreaming };
   token.map = [startLine, state.line];
   return true;
 }
 
-/** Parses `$$…$$` and `\[…\]` on lines of their own. */
+/** Parses `$$…$$`, `\[…\]` and math environments on lines of their own. */
 export function blockMathPlugin(markdownIt: MarkdownIt): void {
   markdownIt.block.ruler.after('fence', 'math_block', parseBlockMath, {
     alt: ['paragraph', 'reference', 'blockquote', 'list'],

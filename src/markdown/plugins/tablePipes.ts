@@ -1,7 +1,10 @@
-import type { MarkdownIt, StateCore, Token } from 'markdown-it';
+import type { MarkdownIt, StateBlock, StateCore, Token } from 'markdown-it';
+
+import { getLineText } from './parserState';
 
 /** A cell and the pipe before it. A pipe that is escaped, in code or in a formula does not end it. */
-const cellPattern = /\|(?:\\.|`[^`]*`|\$(?!\s)[^$]*[^\s$]\$(?!\d)|[^|])+/g;
+const cellPattern =
+  /\|(?:\\\((?:[^\\]|\\[^()])*\\\)|\\.|`[^`]*`|\$(?!\s)[^$]*[^\s$]\$(?!\d)|[^|])+/g;
 
 function splitCells(rowLine: string): string[] {
   const cells = rowLine.trimEnd().match(cellPattern) ?? [];
@@ -31,10 +34,17 @@ function restoreRows({ src, tokens }: StateCore): void {
   });
 }
 
+/** markdown-it would read the text directly below a table as one more row. */
+function isTableEnd(state: StateBlock, line: number): boolean {
+  return state.parentType === 'table' && !getLineText(state, line).includes('|');
+}
+
 /**
  * Models rarely escape the pipe in `string | null` or `$P(A|B)$`. markdown-it ends the cell there and
  * drops the row's last cells, so such a row is split again.
  */
 export function tablePipesPlugin(markdownIt: MarkdownIt): void {
   markdownIt.core.ruler.after('block', 'table_pipes', restoreRows);
+  // A table ends at any rule of the `blockquote` chain.
+  markdownIt.block.ruler.after('table', 'table_end', isTableEnd, { alt: ['blockquote'] });
 }

@@ -18,6 +18,7 @@ test.each([
   ['Yes [1, ', '<p>Yes </p>'],
   ['So $x^', '<p>So </p>'],
   ['So \\(\\frac{1', '<p>So </p>'],
+  ['So:\n\\begin{ali', '<p>So:</p>'],
   ['It costs $5', '<p>It costs $5</p>'],
   ['Set $HOME to', '<p>Set $HOME to</p>'],
   ['Options:\n-', '<p>Options:</p>'],

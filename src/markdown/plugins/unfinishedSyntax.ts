@@ -9,6 +9,8 @@ const trailingBlankLinePattern = /\n[ \t\r]*\n$/;
 const tableHeaderPattern = /(?:^|\n) *\|.*(?:\n[-|: ]*)?$/;
 /** The start of an emphasis delimiter, an escape, a `<br>` tag or an entity. */
 const trailingMarkupPattern = /(?:[*_~]{1,3}|\\{1,2}|<(?:br? ?\/?)?|&#?[a-z\d]{0,6})$/;
+/** `\begin{align` before its closing brace. */
+const environmentPrefixPattern = /(?:^|\n) *\\(?:b|be|beg|begi|begin(?:\{[a-zA-Z*]*)?)$/;
 const backticksPattern = /`+/y;
 /** `[label`, `[label]` or `[label](destination`; a destination can contain one pair of parentheses. */
 const linkStartPattern =
@@ -36,6 +38,7 @@ function prepareUnfinishedInline(state: StateCore): void {
   if (lastToken?.type !== 'inline') return;
   lastToken.content = lastToken.content
     .replace(tableHeaderPattern, '')
+    .replace(environmentPrefixPattern, '')
     .replace(trailingMarkupPattern, '');
   environment.unfinishedInline = lastToken;
 }
