@@ -39,20 +39,28 @@ export function CitationMarker({ citationNumber }: CitationMarkerProps) {
   );
 }
 
-export function InlineCitation({ citationNumber }: CitationMarkerProps) {
+interface InlineCitationProps extends CitationMarkerProps {
+  followsCitation: boolean;
+}
+
+export function InlineCitation({ citationNumber, followsCitation }: InlineCitationProps) {
   const { t } = useTranslation('markdown');
   const styles = useStyles();
   const { onCitationPress } = useMarkdownContext();
   const { width, height } = useMarkerSize(citationNumber);
-  // A horizontal slop would cover the neighbouring marker in "[1][2]".
-  const verticalSlop = (useTheme().sizes.touchTarget - height) / 2;
+  const { touchTarget } = useTheme().sizes;
+  const verticalSlop = (touchTarget - height) / 2;
+  const missingWidth = Math.max(0, touchTarget - width - INLINE_GAP);
+  // A later view receives a touch first, so in "[1][2]" a slop on the left of 2 would cover 1.
+  const left = followsCitation ? 0 : missingWidth / 2;
+  const hitSlop = { top: verticalSlop, bottom: verticalSlop, left, right: missingWidth - left };
 
   return (
     <InlineBox width={width + INLINE_GAP} height={height} depth={height * DEPTH_RATIO}>
       <Pressable
         role="button"
         aria-label={t('citation', { number: citationNumber })}
-        hitSlop={{ top: verticalSlop, bottom: verticalSlop }}
+        hitSlop={hitSlop}
         onPress={() => onCitationPress?.(citationNumber)}
         style={({ pressed }) => [styles.button, pressed && styles.pressed]}
       >

@@ -173,6 +173,19 @@ test('reports the number of a pressed citation marker', () => {
   expect(onCitationPress.mock.calls).toEqual([[2]]);
 });
 
+test.each([
+  ['on both sides', 'Yes [2]', { left: 11.5, right: 11.5 }],
+  ['away from a preceding marker', 'Yes [1] [2]', { left: 0, right: 23 }],
+])('extends the touch target of a citation marker %s', (_name, text, horizontalSlop) => {
+  renderWithProviders(<Markdown text={text} citationCount={2} />);
+
+  expect(screen.getByRole('button', { name: 'Source 2' })).toHaveProp('hitSlop', {
+    top: 13,
+    bottom: 13,
+    ...horizontalSlop,
+  });
+});
+
 test('adds markers to finished blocks when the sources arrive after the text', () => {
   const text = 'Yes [1]\n\nMore';
   renderWithProviders(<Markdown text={text} isStreaming />);

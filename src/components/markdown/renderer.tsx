@@ -21,6 +21,12 @@ type MarkdownRules = {
   ) => ReactNode;
 };
 
+function followsCitation(node: MarkdownNode, siblings: readonly MarkdownNode[]): boolean {
+  const previous = siblings[node.key - 1];
+  const isSpace = previous?.type === 'text' && previous.content === ' ';
+  return (isSpace ? siblings[node.key - 2] : previous)?.type === 'citation';
+}
+
 const rules: MarkdownRules = {
   paragraph: (node, children) => (
     <TextBlock key={node.key} node={node}>
@@ -65,7 +71,13 @@ const rules: MarkdownRules = {
     </Link>
   ),
   image: node => <ImageLink key={node.key} url={node.url} description={node.content} />,
-  citation: node => <InlineCitation key={node.key} citationNumber={node.citationNumber} />,
+  citation: (node, _children, [parent]) => (
+    <InlineCitation
+      key={node.key}
+      citationNumber={node.citationNumber}
+      followsCitation={followsCitation(node, parent?.children ?? [])}
+    />
+  ),
   cursor: () => <StreamingDot key="cursor" />,
 };
 
