@@ -39,4 +39,5 @@ export {
 export { buildCharacterPrompt, type CharacterPrompt } from './prompt/buildCharacterPrompt';
 export { pickAvatar } from './pickAvatar';
 export { splitExampleDialogue } from './prompt/exampleDialogue';
+export { listIgnoredPatternKeys } from './prompt/patternKeys';
 export { replaceMacros, splitAtMacros, type MacroContext } from './prompt/macros';

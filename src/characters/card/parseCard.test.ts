@@ -135,6 +135,18 @@ test('warns that assets are not imported', () => {
   expect(parseCard(card)?.warnings).toEqual(['assets_ignored']);
 });
 
+test.each([
+  ['needs lookahead', ['/lamp(?!post)/']],
+  [
+    'is beyond the instruction limit',
+    Array.from({ length: 1000 }, (_, index) => `/room ${index}/`),
+  ],
+])('warns of a lorebook pattern that %s', (_name, keys) => {
+  const card = createVersion2Card({ character_book: { entries: [{ keys }] } });
+
+  expect(parseCard(card)?.warnings).toEqual(['patterns_ignored']);
+});
+
 test('does not warn about the default asset, which is the image of the card', () => {
   expect(parseCard(createVersion3Card({ assets: [{ uri: 'ccdefault:' }] }))?.warnings).toEqual([]);
 });

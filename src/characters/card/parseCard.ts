@@ -1,10 +1,11 @@
 import { isJsonObject, type CardSpec, type CharacterFields, type JsonObject } from '../../core';
+import { listIgnoredPatternKeys } from '../prompt/patternKeys';
 import { cardDataSchema } from './cardSchema';
 
 /** The URI of an asset that is the card's own image, and so is not discarded. */
 const DEFAULT_ASSET_URI = 'ccdefault:';
 
-export type CardWarning = 'version_1' | 'assets_ignored';
+export type CardWarning = 'version_1' | 'assets_ignored' | 'patterns_ignored';
 
 export interface ParsedCard {
   spec: CardSpec;
@@ -23,6 +24,9 @@ export function parseCard(card: unknown): ParsedCard | null {
   const warnings: CardWarning[] = [];
   if (spec === 'v1') warnings.push('version_1');
   if (data.assets.some(asset => asset.uri !== DEFAULT_ASSET_URI)) warnings.push('assets_ignored');
+  if (data.character_book && listIgnoredPatternKeys(data.character_book).length > 0) {
+    warnings.push('patterns_ignored');
+  }
 
   const fields: CharacterFields = {
     name: data.name,

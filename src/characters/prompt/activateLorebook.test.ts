@@ -38,6 +38,8 @@ test.each<ActivationCase>([
   ],
   ['a literal key in spite of use_regex', { keys: ['C++'], use_regex: true }, 'I write C++'],
   ['a pattern key', { keys: ['/\\blamps?\\b/i'] }, 'Two Lamps'],
+  ['a pattern with capitals and the i flag', { keys: ['/Old\\W[A-Z]om/i'] }, 'OLD tom'],
+  ['a pattern that contains a macro', { keys: ['/^{{user}}:/'] }, 'Sam: Hello'],
 ])('activates an entry by %s', (_name, entry, message) => {
   expect(getActiveContents([entry], [message])).toEqual(['entry']);
 });
@@ -56,6 +58,7 @@ test.each<ActivationCase>([
     { keys: ['lamp'], selective: true, secondary_keys: ['oil'] },
     'lamp',
   ],
+  ['has a pattern in another case without the i flag', { keys: ['/lamp/'] }, 'Lamp'],
   ['has an invalid pattern', { keys: ['/(lamp/'] }, '/(lamp/'],
   [
     'has a pattern on which RegExp backtracks exponentially',
@@ -71,15 +74,21 @@ test.each<ActivationCase>([
   expect(getActiveContents([entry], [message])).toEqual([]);
 });
 
-test('matches only literal keys once patterns have taken 250 ms', () => {
-  jest.spyOn(Date, 'now').mockReturnValueOnce(0).mockReturnValueOnce(250);
-  const entries = [
-    { keys: ['/slow/'] },
-    { keys: ['/lamp/'], content: 'pattern' },
-    { keys: ['lamp'], content: 'literal' },
-  ];
+describe('a lorebook with 1,000 pattern keys', () => {
+  const entries = Array.from({ length: 1000 }, (_, index) => ({
+    keys: [`/\\broom ${index}\\b/i`],
+    content: `Room ${index}`,
+  }));
 
-  expect(getActiveContents(entries, ['lamp'])).toEqual(['literal']);
+  test('matches the patterns within the instruction limit', () => {
+    expect(getActiveContents(entries, ['Room 0, room 200'])).toEqual(['Room 0', 'Room 200']);
+  });
+
+  test('matches only literal keys after the instruction limit', () => {
+    const literalEntry = { keys: ['room 999'], content: 'literal' };
+
+    expect(getActiveContents([...entries, literalEntry], ['room 999'])).toEqual(['literal']);
+  });
 });
 
 test.each([

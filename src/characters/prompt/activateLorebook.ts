@@ -2,10 +2,16 @@ import type { Lorebook, LorebookEntry } from '../../core';
 import { estimateTokens } from '../../text';
 import { DEFAULT_SCAN_DEPTH, getRequiredSecondaryKeys } from '../lorebook';
 import { replaceNameMacros, type MacroContext } from './macros';
-import { createPatternMatcher, isPatternKey, type PatternMatcher } from './patternKeys';
+import {
+  compilePatternKeys,
+  isPatternKey,
+  listPatternKeys,
+  type PatternsByKey,
+} from './patternKeys';
 
 // These bound the work per request, whatever the length of the messages and of the entries.
 const MAX_SCANNED_LENGTH = 16_000;
+const MAX_PATTERN_SCANNED_LENGTH = 4_000;
 const MAX_RECURSION_DEPTH = 4;
 
 export interface LorebookScan {
@@ -28,16 +34,17 @@ function findTriggeredEntries(lorebook: Lorebook, scan: LorebookScan): LorebookE
   const { recentMessages, macroContext } = scan;
   const scanDepth = lorebook.scan_depth ?? DEFAULT_SCAN_DEPTH;
   const scannedMessages = scanDepth > 0 ? recentMessages.slice(-scanDepth) : [];
-  const messageText = scannedMessages.join('\n').slice(-MAX_SCANNED_LENGTH);
+  const messageText = scannedMessages.join('\n');
   const candidates = lorebook.entries.filter(entry => entry.enabled);
   const maxDepth = lorebook.recursive_scanning ? MAX_RECURSION_DEPTH : 0;
-  const matchPattern = createPatternMatcher();
+  const patterns = compilePatternKeys(
+    listPatternKeys(lorebook).map(key => replaceNameMacros(key, macroContext))
+  );
 
   const triggeredEntries = new Set<LorebookEntry>();
   for (let depth = 0; depth <= maxDepth; depth++) {
     const entryText = [...triggeredEntries].map(entry => `\n${entry.content}`).join('');
-    const scannedText = messageText + entryText.slice(0, MAX_SCANNED_LENGTH);
-    const isTriggered = createEntryPredicate(scannedText, macroContext, matchPattern);
+    const isTriggered = createEntryPredicate(messageText, entryText, macroContext, patterns);
     const newEntries = candidates.filter(
       entry => !triggeredEntries.has(entry) && isTriggered(entry)
     );
@@ -48,18 +55,27 @@ function findTriggeredEntries(lorebook: Lorebook, scan: LorebookScan): LorebookE
 }
 
 function createEntryPredicate(
-  scannedText: string,
+  messageText: string,
+  entryText: string,
   macroContext: MacroContext,
-  matchPattern: PatternMatcher
+  patterns: PatternsByKey
 ): (entry: LorebookEntry) => boolean {
   // Only names are replaced, so the text of a `{{hidden_key:…}}` macro can trigger another entry.
-  const text = replaceNameMacros(scannedText, macroContext);
+  function getScannedText(maxLength: number): string {
+    const rawText = messageText.slice(-maxLength) + entryText.slice(0, maxLength);
+    return replaceNameMacros(rawText, macroContext);
+  }
+
+  const text = getScannedText(MAX_SCANNED_LENGTH);
   const lowerCaseText = text.toLowerCase();
+  const patternText = getScannedText(MAX_PATTERN_SCANNED_LENGTH);
+  const lowerCasePatternText = patternText.toLowerCase();
 
   function containsKey(rawKey: string, { case_sensitive }: LorebookEntry): boolean {
     const key = replaceNameMacros(rawKey, macroContext).trim();
     if (key === '') return false;
-    if (isPatternKey(key)) return matchPattern(key, text);
+    if (isPatternKey(key))
+      return patterns.get(key)?.matchesText(patternText, lowerCasePatternText) ?? false;
     return case_sensitive ? text.includes(key) : lowerCaseText.includes(key.toLowerCase());
   }
 

@@ -26,6 +26,7 @@ export const characters = {
     warnings: {
       version_1: 'An older format, so check its fields',
       assets_ignored: 'Extra images and other assets weren’t imported',
+      patterns_ignored: 'Some keyword patterns never match, so check its lorebook',
     },
     specs: {
       v1: 'Version 1 card',
@@ -107,6 +108,10 @@ export const characters = {
     add: 'Add entry',
     untitled: 'Untitled entry',
     enable: 'Use {{title}}',
+    ignoredPatterns_one: '{{count, number}} pattern never matches',
+    ignoredPatterns_other: '{{count, number}} patterns never match',
+    ignoredPatternsHint:
+      'Check {{key}}. A lorebook can use about 200 short patterns, without lookaround or backreferences. Plain keywords have no limit.',
     scanDepth: 'Messages to scan',
     tokenBudget: 'Token budget',
     recursive: 'Linked entries',

@@ -28,6 +28,7 @@ export const characters: typeof english = {
     warnings: {
       version_1: '格式较旧，请检查各项内容',
       assets_ignored: '附带的图片等素材未导入',
+      patterns_ignored: '部分正则关键词不会生效，请检查世界书',
     },
     specs: { v1: '第 1 版角色卡', chara_card_v2: '第 2 版角色卡', chara_card_v3: '第 3 版角色卡' },
   },
@@ -105,6 +106,10 @@ export const characters: typeof english = {
     add: '添加条目',
     untitled: '未命名条目',
     enable: '启用{{title}}',
+    ignoredPatterns_one: '{{count, number}} 个正则表达式不会生效',
+    ignoredPatterns_other: '{{count, number}} 个正则表达式不会生效',
+    ignoredPatternsHint:
+      '请检查 {{key}}。每本世界书约可使用 200 个简短的正则表达式，不支持环视和反向引用。普通关键词不限数量。',
     scanDepth: '扫描消息数',
     tokenBudget: 'Token 预算',
     recursive: '递归扫描',

@@ -7,6 +7,7 @@ import { BottomSheet, Button, ListItem } from '../../../components';
 import type { Lorebook } from '../../../core';
 import { EntryList } from './EntryList';
 import { EntrySheet } from './EntrySheet';
+import { IgnoredPatternsBanner } from './IgnoredPatternsBanner';
 import { LorebookSettings } from './LorebookSettings';
 
 interface LorebookRowProps {
@@ -56,7 +57,12 @@ export function LorebookRow({ lorebook: storedLorebook, onChange }: LorebookRowP
       >
         <EntryList
           lorebook={lorebook}
-          header={<LorebookSettings lorebook={lorebook} onChange={onChange} />}
+          header={
+            <>
+              <IgnoredPatternsBanner lorebook={lorebook} />
+              <LorebookSettings lorebook={lorebook} onChange={onChange} />
+            </>
+          }
           onOpenEntry={setEditedEntry}
           onChangeEntry={setEntry}
         />
