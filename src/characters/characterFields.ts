@@ -18,5 +18,6 @@ export const emptyCharacterFields: CharacterFields = {
 
 /** Returns the first message and then its alternatives, without blank ones, with macros unreplaced. */
 export function listGreetings({ firstMes, altGreetings }: CharacterFields): string[] {
-  return [firstMes, ...altGreetings].filter(greeting => greeting.trim() !== '');
+  // Markdown would display an indented greeting as code.
+  return [firstMes, ...altGreetings].map(text => text.trim()).filter(text => text !== '');
 }

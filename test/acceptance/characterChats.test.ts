@@ -153,6 +153,12 @@ test('stores a greeting with its macros', async () => {
   expect(await listStoredMessages()).toMatchObject([{ content: 'I am {{char}}.' }]);
 });
 
+test('removes the indentation of a greeting', async () => {
+  const { listStoredMessages } = await createCharacterChat({ firstMes: '\r\n    Come in.' });
+
+  expect(await listStoredMessages()).toMatchObject([{ content: 'Come in.' }]);
+});
+
 test('a chat keeps its messages, with names for macros, when its character is deleted', async () => {
   const { services, characterId, sendText, listStoredMessages } = await createCharacterChat({
     firstMes: 'I am {{char}}, {{user}}.',
