@@ -16,7 +16,9 @@ import { createStyles } from '../../theme';
 import { CharacterRow, type CharacterRowHandlers } from './CharacterRow';
 
 /** In screen heights. The default of 21 would keep about 170 avatars decoded. */
-const WINDOW_SIZE = 7;
+const WINDOW_SIZE = 5;
+/** One screen of rows. */
+const INITIAL_ROW_COUNT = 7;
 
 interface CharacterListProps extends CharacterRowHandlers {
   characters: readonly CharacterSummary[];
@@ -48,6 +50,7 @@ export function CharacterList({ characters, isInSheet, ...rowHandlers }: Charact
         description={t('list.noMatchDescription')}
       />
     ),
+    initialNumToRender: INITIAL_ROW_COUNT,
     windowSize: WINDOW_SIZE,
     keyboardShouldPersistTaps: 'handled',
     keyboardDismissMode: 'on-drag',

@@ -9,6 +9,16 @@ import type { ImportProgress } from './ImportProgressBar';
 import type { ImportReportSheetProps } from './ImportReportSheet';
 import { useDescribeImport } from './useDescribeImport';
 
+/** Rejected files come first, then cards with a warning, so that a long report does not hide them. */
+function sortBySeverity(results: readonly CardImportResult[]): CardImportResult[] {
+  const importedCards = results.filter(result => result.status === 'imported');
+  return [
+    ...results.filter(result => result.status === 'rejected'),
+    ...importedCards.filter(card => card.warnings.length > 0),
+    ...importedCards.filter(card => card.warnings.length === 0),
+  ];
+}
+
 /** Picks and imports card files. One file is reported in a snackbar, and several in a sheet. */
 export function useCardImport(onOpenCharacter: (characterId: string) => void) {
   const { t } = useTranslation('characters');
@@ -43,7 +53,7 @@ export function useCardImport(onOpenCharacter: (characterId: string) => void) {
     const hasRejection = results.some(result => result.status === 'rejected');
     services.haptics.playFeedback(hasRejection ? 'error' : 'success');
     if (results.length === 1) showResult(firstResult);
-    else setReportedResults(results);
+    else setReportedResults(sortBySeverity(results));
   }
 
   async function importCards() {
