@@ -7,6 +7,7 @@ import { addModel, saveProvider, testProvider } from '../../src/providers';
 import { listServerTools, setToolAutoApprove } from '../../src/tools';
 import { exportUsage, listRequests } from '../../src/usage';
 import { createCharacterDraft, createVersion3Card } from '../fixtures/cards';
+import { withoutKeys } from '../support/backups';
 import { relaunchPlatform } from '../support/createTestPlatform';
 import { createTestServices } from '../support/createTestServices';
 import { findFilesContaining } from '../support/findFilesContaining';
@@ -18,7 +19,6 @@ import { seedToolServer } from '../support/seedToolServer';
 import { startLoopbackServer } from '../support/startLoopbackServer';
 
 const labels = { untitled: 'Chat', user: 'You', assistant: 'Model', tool: 'Tool', image: 'Image' };
-const keylessBackup = { includesKeys: false, passphrase: '' };
 
 describe('requests', () => {
   /** The document, the card and the reply all refer to a server that the user did not configure. */
@@ -71,7 +71,7 @@ describe('requests', () => {
     await exportCard(services, characterId, 'png');
     await exportChat(services, chatId, 'md', labels);
     await exportUsage(services, 'week');
-    await exportBackup(services, keylessBackup);
+    await exportBackup(services, withoutKeys);
     return { services, configuredUrls: [provider.baseUrl, toolServer.server.url] };
   }
 
@@ -178,7 +178,7 @@ describe('secrets', () => {
     const { services, sharedFiles } = await storeSecrets();
     const { archiver, fileSystem } = services;
 
-    await exportBackup(services, keylessBackup);
+    await exportBackup(services, withoutKeys);
 
     await fileSystem.writeBytes('backup.zip', Buffer.from(sharedFiles[0]?.contents ?? []));
     await archiver.extractArchive({

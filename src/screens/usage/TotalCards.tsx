@@ -8,6 +8,7 @@ import type { UsageReport } from '../../usage';
 import { useFormatTokens } from './useFormatTokens';
 
 const UNKNOWN_COST = '–';
+const MIN_CARD_WIDTH = 150;
 
 export function TotalCards({ report }: { report: UsageReport }) {
   const { totals } = report;
@@ -62,7 +63,7 @@ function classifyPricing({ totals, models }: UsageReport) {
 
 const useStyles = createStyles(({ spacing }) => ({
   cards: { gap: spacing.space8 },
-  row: { flexDirection: 'row' },
-  rowItem: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  rowItem: { flexGrow: 1, flexBasis: MIN_CARD_WIDTH },
   card: { gap: 2, paddingVertical: spacing.space12, paddingHorizontal: spacing.rowPadding },
 }));
