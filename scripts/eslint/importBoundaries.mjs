@@ -72,6 +72,7 @@ const deviceLibraries = {
     'react-native-localize',
     'react-native-nitro-*',
     'react-native-pdf-light',
+    'react-native-permissions',
     'react-native-share',
     'react-native-zip-archive',
   ],

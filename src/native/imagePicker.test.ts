@@ -2,11 +2,18 @@ import { pathToFileURL } from 'node:url';
 
 import type { ImagePickerResponse } from 'react-native-image-picker';
 
-import { directories, nativeModules, writeContainerFile } from '../../test/native/mocks';
+import {
+  directories,
+  mockAndroid,
+  nativeModules,
+  writeContainerFile,
+} from '../../test/native/mocks';
 import { fileSystem } from './fileSystem';
 import { imagePicker } from './imagePicker';
 
 const { launchCamera, launchImageLibrary } = nativeModules.ImagePicker;
+
+const cameraOptions = { source: 'camera', maxCount: 1, maxDimension: 2048 } as const;
 
 function pickFromLibrary(response: ImagePickerResponse) {
   launchImageLibrary.mockImplementationOnce((_options, callback) => callback(response));
@@ -31,9 +38,26 @@ test('returns the photo that the camera took', async () => {
     callback({ assets: [{ fileName: 'camera.jpg', fileSize: 5 }] })
   );
 
-  const files = await imagePicker.pickImages({ source: 'camera', maxCount: 1, maxDimension: 2048 });
+  const files = await imagePicker.pickImages(cameraOptions);
 
   expect(files).toMatchObject([{ name: 'camera.jpg', byteCount: 5 }]);
+});
+
+test('rejects with permission_denied when iOS blocks the camera', async () => {
+  nativeModules.RNPermissions.request.mockResolvedValueOnce('blocked');
+
+  await expect(imagePicker.pickImages(cameraOptions)).rejects.toMatchObject({
+    code: 'permission_denied',
+  });
+});
+
+test('requests no camera permission on Android', async () => {
+  mockAndroid(36);
+  launchCamera.mockImplementationOnce((_options, callback) => callback({ didCancel: true }));
+
+  await imagePicker.pickImages(cameraOptions);
+
+  expect(nativeModules.RNPermissions.request).not.toHaveBeenCalled();
 });
 
 test('returns no files when the user cancels', async () => {

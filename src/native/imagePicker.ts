@@ -1,10 +1,12 @@
 import { moveFile } from '@dr.pogodin/react-native-fs';
+import { Platform } from 'react-native';
 import {
   launchCamera,
   launchImageLibrary,
   type Asset,
   type OptionsCommon,
 } from 'react-native-image-picker';
+import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 
 import { AppError } from '../core';
 import type { ImagePicker, PickedFile } from '../platform';
@@ -14,6 +16,8 @@ import { runWriteOperation } from './storageErrors';
 
 export const imagePicker: ImagePicker = {
   async pickImages({ source, maxCount, maxDimension }) {
+    if (source === 'camera') await requireCameraAccess();
+
     // Together these make the library re-encode a photo, so that a HEIC file becomes a JPEG.
     const options: OptionsCommon = {
       mediaType: 'photo',
@@ -37,6 +41,15 @@ export const imagePicker: ImagePicker = {
     return assets.slice(0, maxCount).map(toPickedFile);
   },
 };
+
+/** Without access, iOS opens a black camera view. Android's camera app needs no permission. */
+async function requireCameraAccess(): Promise<void> {
+  if (Platform.OS !== 'ios') return;
+  const status = await request(PERMISSIONS.IOS.CAMERA);
+  if (status !== RESULTS.GRANTED) {
+    throw new AppError('permission_denied', `camera permission status is ${status}`);
+  }
+}
 
 function toPickedFile({ uri = '', fileName = '', fileSize }: Asset): PickedFile {
   return {

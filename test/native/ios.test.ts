@@ -118,6 +118,10 @@ describe('Podfile', () => {
     expect(podfile).toContain("['IPHONEOS_DEPLOYMENT_TARGET'] = deployment_target");
   });
 
+  test('links the handler of the camera permission', () => {
+    expect(podfile).toContain("setup_permissions(['Camera'])");
+  });
+
   test('compiles SQLite with FTS5', () => {
     expect(podfile).toMatch(/'RNNitroSQLite'.*'SQLITE_ENABLE_FTS5=1'/s);
   });

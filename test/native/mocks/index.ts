@@ -52,6 +52,7 @@ export const nativeModules = {
   },
   RNDocumentPicker: { pick: jest.fn(), keepLocalCopy: jest.fn() },
   ImagePicker: { launchImageLibrary: jest.fn(), launchCamera: jest.fn() },
+  RNPermissions: { request: jest.fn(async (_permission: string) => 'granted') },
   RNCCameraRoll: { ...eventEmitterMethods, saveToCameraRoll: jest.fn() },
   RNCCameraRollPermission: { ...eventEmitterMethods, requestReadWritePermission: jest.fn() },
   RNCClipboard: { ...eventEmitterMethods, getString: jest.fn(), setString: jest.fn() },
