@@ -1,7 +1,6 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { Banner } from '../../components';
 import { getHost } from '../../http';
@@ -18,18 +17,14 @@ function OriginQuestion({ origin }: { origin: string }) {
   const { t } = useTranslation('images');
   const { haptics, imageOriginApprovals } = useServices();
   const { decideOrigin } = imageOriginApprovals;
-  const title = t('origin.title', { host: getHost(origin) });
 
-  useEffect(() => {
-    haptics.playFeedback('warning');
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [haptics, title]);
+  useEffect(() => haptics.playFeedback('warning'), [haptics, origin]);
 
   return (
     <Banner
       tone="warning"
       icon={ShieldAlert}
-      title={title}
+      title={t('origin.title', { host: getHost(origin) })}
       description={t('origin.description')}
       actions={[
         { label: t('origin.deny'), onPress: () => decideOrigin(origin, 'deny') },

@@ -8,6 +8,7 @@ export function ToolRoundLimitNotice() {
   const { t } = useTranslation('tools');
   return (
     <Banner
+      silent
       tone="warning"
       icon={Wrench}
       title={t('roundLimit.title')}

@@ -25,6 +25,7 @@ export function ReplyNotice({ message, onContinue, onSwitchModel }: ReplyNoticeP
   if (message.finishReason === 'length') {
     return (
       <Banner
+        silent
         tone="warning"
         icon={Scissors}
         title={t('reply.length.title')}
@@ -38,6 +39,7 @@ export function ReplyNotice({ message, onContinue, onSwitchModel }: ReplyNoticeP
   if (message.finishReason === 'content_filter') {
     return (
       <Banner
+        silent
         tone="warning"
         title={t('reply.contentFilter.title')}
         description={t('reply.contentFilter.description')}
@@ -71,6 +73,7 @@ function ReplyError({ message, error, onSwitchModel }: ReplyNoticeProps & { erro
 
   return (
     <ErrorBanner
+      silent
       error={error}
       icon={error.code === 'connection_lost' ? WifiOff : undefined}
       description={describeError()}
