@@ -48,7 +48,7 @@ export const providers = {
     modelCount_other: '{{count, number}} models',
     testAll: 'Test all providers',
     stopTesting: 'Stop testing',
-    privacyNote: 'Keyfold contacts a provider only when you add, test or use it.',
+    privacyNote: 'Providers are contacted only when added, tested or used.',
   },
   editor: {
     title: 'Provider',
