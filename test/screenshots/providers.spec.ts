@@ -1,3 +1,4 @@
+import { startFakeProvider } from '../../dev/fakeProvider';
 import { saveProvider } from '../../src/providers';
 import { openProviders } from '../chromium/providerPages';
 import { generateModels } from '../fixtures/models';
@@ -35,6 +36,32 @@ test('first run', async ({ page, openApp, fakeServers: { providerServer }, captu
   releaseRequest();
   await page.getByText('Demo Chat').waitFor();
   await capture('editor-connected');
+});
+
+test('test results', async ({ page, openApp, fakeServers: { providerServer }, capture }) => {
+  const testButton = page.getByRole('button', { name: 'Test and fetch models' });
+  await openApp();
+  await page.getByRole('button', { name: 'Add a provider' }).click();
+  await page.getByRole('button', { name: 'Ollama' }).click();
+  await capture('editor-untested');
+
+  const stoppedServer = await startFakeProvider();
+  await stoppedServer.close();
+  await page.getByRole('textbox', { name: 'Base URL' }).fill(stoppedServer.origin);
+  await testButton.click();
+  await page.getByText('Unreachable').waitFor();
+  await capture('editor-unreachable');
+
+  providerServer.queueError({ status: 429, retryAfterSeconds: 20 });
+  await page.getByRole('textbox', { name: 'Base URL' }).fill(providerServer.baseUrls.ollama);
+  await testButton.click();
+  await page.getByText('Rate limited, retry later').waitFor();
+  await capture('editor-rate-limited');
+
+  providerServer.settings.models = [];
+  await testButton.click();
+  await page.getByText('The server lists none').waitFor();
+  await capture('editor-no-models');
 });
 
 test('provider list', async ({
