@@ -105,6 +105,17 @@ describe('import', () => {
     expect(second).toHaveTextContent(/^Version 1 card · An older format/);
     expect(third).toHaveTextContent('Version 2 card');
   });
+
+  test('returns to the report from a card that was opened in it', async () => {
+    const app = await renderCharactersTab();
+    await importFiles(app, version1File, plainImageFile);
+    await app.user.press(await screen.findByText(/^Version 1 card/));
+    await waitFor(() => expect(screen.queryByText('Imported 1 of 2 cards')).not.toBeOnTheScreen());
+
+    await pressButton(app.user, 'Back');
+
+    expect(await screen.findByText('Imported 1 of 2 cards')).toBeOnTheScreen();
+  });
 });
 
 describe('starting a chat', () => {

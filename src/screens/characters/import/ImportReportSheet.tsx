@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -19,7 +20,7 @@ import { useDescribeImport } from './useDescribeImport';
 const resultIcons = { success: CircleCheck, warning: TriangleAlert, error: CircleAlert };
 
 export interface ImportReportSheetProps {
-  /** The sheet is open while there are results. */
+  /** The sheet is open while there are results, and returns after a visit to the editor. */
   results: readonly CardImportResult[];
   onOpenCharacter: (characterId: string) => void;
   onClose: () => void;
@@ -28,16 +29,12 @@ export interface ImportReportSheetProps {
 export function ImportReportSheet({ results, onOpenCharacter, onClose }: ImportReportSheetProps) {
   const { t } = useTranslation(['characters', 'common']);
   const contentStyle = useListContentStyle();
+  const isFocused = useIsFocused();
   const importedCount = results.filter(result => result.status === 'imported').length;
-
-  function openCharacter(characterId: string) {
-    onClose();
-    onOpenCharacter(characterId);
-  }
 
   return (
     <BottomSheet
-      visible={results.length > 0}
+      visible={isFocused && results.length > 0}
       onClose={onClose}
       title={t('import.reportTitle', { importedCount, fileCount: results.length })}
       scrollable={false}
@@ -48,7 +45,7 @@ export function ImportReportSheet({ results, onOpenCharacter, onClose }: ImportR
         contentContainerStyle={contentStyle}
         renderItem={({ item, index }) => (
           <ListGroup {...getRowPosition(index, results.length)}>
-            <ResultRow result={item} onOpenCharacter={openCharacter} />
+            <ResultRow result={item} onOpenCharacter={onOpenCharacter} />
           </ListGroup>
         )}
       />

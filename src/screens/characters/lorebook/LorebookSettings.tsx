@@ -49,7 +49,7 @@ interface CountFieldProps {
 function CountField({ initialCount, onChange, ...fieldProps }: CountFieldProps) {
   const [value, setValue] = useState(initialCount ?? null);
 
-  // `onCommit` is not enough: closing the sheet unmounts the input without a blur.
+  // `onCommit` can wait until the sheet has unmounted, and Save must not miss the value.
   function changeValue(count: number | null) {
     setValue(count);
     if (count === null) onChange(undefined);
