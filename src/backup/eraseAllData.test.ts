@@ -2,6 +2,7 @@ import { dumpInstall } from '../../test/support/backups';
 import { relaunchPlatform } from '../../test/support/createTestPlatform';
 import { createTestServices, type TestServices } from '../../test/support/createTestServices';
 import { seedEveryTable } from '../../test/support/seedEveryTable';
+import { createImageRequest } from '../../test/support/seedImages';
 import { eraseAllData } from './eraseAllData';
 
 async function createUsedInstall() {
@@ -30,12 +31,7 @@ test('removes the database, files, caches, settings and every keystore entry', a
 
 test('stops running work, which writes nothing afterwards', async () => {
   const { services, imageModel } = await createUsedInstall();
-  const batch = services.imageGenerator.startBatch({
-    prompt: 'A harbour',
-    modelId: imageModel.id,
-    shape: 'square',
-    count: 2,
-  });
+  const batch = services.imageGenerator.startBatch(createImageRequest(imageModel));
 
   await Promise.all([eraseAllData(services), batch]);
 

@@ -6,13 +6,14 @@ import type { Services } from '../../src/services';
 import { createCardPng, createVersion2Card } from '../fixtures/cards';
 import { createPng } from '../fixtures/imageFiles';
 import { seedChat } from './seedChat';
+import { seedImage } from './seedImages';
 import { seedKnowledgeBase } from './seedKnowledgeBase';
 import { seedProvider } from './seedProvider';
 import { seedToolServer } from './seedToolServer';
 
 /** Uses each feature once, so that every table has a row and every file directory has a file. */
 export async function seedEveryTable(services: Services) {
-  const { chatTurns, database, fileSystem, imageGenerator } = services;
+  const { chatTurns, database, fileSystem } = services;
   const seededProvider = await seedProvider(services);
   const { chatModel, imageModel } = seededProvider;
   await seedToolServer(services);
@@ -36,11 +37,6 @@ export async function seedEveryTable(services: Services) {
   await chatTurns.runTurn(chatId, turn =>
     sendMessage(turn, { text: 'When is the deposit returned?', imagePaths: [photoPath] })
   );
-  await imageGenerator.startBatch({
-    prompt: 'A lighthouse',
-    modelId: imageModel.id,
-    shape: 'square',
-    count: 1,
-  });
+  await seedImage(services, { modelId: imageModel.id });
   return { ...seededProvider, folderId, characterId, chatId };
 }
