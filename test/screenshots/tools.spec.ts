@@ -67,6 +67,11 @@ test('adding a server', async ({ page, openApp, fakeServers, capture }) => {
 
   await pressButton(page, 'Delete server');
   await capture('editor-delete');
+
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Back');
+  await expect(page.getByText('5 of 6 on')).toBeVisible();
+  await capture('list-tool-turned-off');
 });
 
 test('several servers', async ({ page, openApp, fakeServers, capture }) => {

@@ -41,7 +41,7 @@ export const tools = {
     enableTool: 'Enable {{name}}',
     note: 'Ticked tools are offered to the model. Auto-approved tools run without asking you first.',
     search: 'Search tools',
-    enabledCount: '{{enabledCount, number}} of {{toolCount, number}} on',
+    enabledCount: '{{enabledToolCount, number}} of {{toolCount, number}} on',
     enableAll: 'Turn all on',
     disableAll: 'Turn all off',
     showAll: 'Show all {{toolCount, number}} tools',

@@ -42,7 +42,7 @@ export const tools: typeof english = {
     enableTool: '启用 {{name}}',
     note: '勾选的工具会提供给模型。自动批准的工具运行前不会询问你。',
     search: '搜索工具',
-    enabledCount: '已开启 {{enabledCount, number}} / {{toolCount, number}}',
+    enabledCount: '已开启 {{enabledToolCount, number}} / {{toolCount, number}}',
     enableAll: '全部开启',
     disableAll: '全部关闭',
     showAll: '显示全部 {{toolCount, number}} 个工具',

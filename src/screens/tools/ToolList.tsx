@@ -45,7 +45,7 @@ export function ToolList({ server, header, footer }: ToolListProps) {
   const toolsQuery = useListServerToolsQuery(serverId, { skip: !server });
   const { setEnabled, setAutoApprove } = useToolSwitches(serverId);
 
-  const toolCount = server?.toolCount ?? 0;
+  const { toolCount = 0, enabledToolCount = 0 } = server ?? {};
   const hasFilter = toolCount > MAX_UNFILTERED_TOOL_COUNT || query !== '';
   const matches = useMemo(
     () => filterTools(toolsQuery.data ?? [], query),
@@ -74,10 +74,7 @@ export function ToolList({ server, header, footer }: ToolListProps) {
               title={t('toolList.titleWithCount', { toolCount })}
               detail={
                 hasFilter
-                  ? t('toolList.enabledCount', {
-                      enabledCount: server?.enabledToolCount,
-                      toolCount,
-                    })
+                  ? t('toolList.enabledCount', { enabledToolCount, toolCount })
                   : t('toolList.autoApprove')
               }
             />

@@ -15,9 +15,11 @@ export function ToolServerRow({ server }: { server: ToolServerSummary }) {
   function getStatusLabel(): string {
     if (isConnecting) return t('status.connecting');
     if (server.status === 'error') return translateError(server.lastError).title;
-    return server.status === 'ok'
-      ? t('toolCount', { count: server.toolCount })
-      : t('status.untested');
+    if (server.status === 'untested') return t('status.untested');
+    const { toolCount, enabledToolCount } = server;
+    return enabledToolCount < toolCount
+      ? t('toolList.enabledCount', { enabledToolCount, toolCount })
+      : t('toolCount', { count: toolCount });
   }
 
   return (
