@@ -1,6 +1,6 @@
 import { deriveId } from '../../src/core';
 import { providerPresets, type PresetId } from '../../src/providers';
-import { setToolAutoApprove } from '../../src/tools';
+import { listServerTools, setToolAutoApprove, updateToolServer } from '../../src/tools';
 import { createTestServices } from '../support/createTestServices';
 import { readActiveBranch, seedChat, sendText } from '../support/seedChat';
 import { seedProvider } from '../support/seedProvider';
@@ -17,10 +17,10 @@ async function createChatWithTools({
 }) {
   const services = await createTestServices();
   const { server: providerServer, chatModel } = await seedProvider(services, { presetId });
-  const { server: toolServer, serverId } = await seedToolServer(services);
+  const { server: toolServer, serverId, form } = await seedToolServer(services);
   await setToolAutoApprove(services.database, deriveId(serverId, toolCall.name), autoApprove);
   const { chatId } = await seedChat(services, { modelId: chatModel.id, toolsOn: true });
-  return { services, providerServer, toolServer, chatId };
+  return { services, providerServer, toolServer, chatId, serverId, form };
 }
 
 describe.each(providerPresets.map(({ id }) => id))('with the %s preset', presetId => {
@@ -95,4 +95,24 @@ test('cancels a call that awaits approval when the turn is stopped', async () =>
 
   expect((await readActiveBranch(services, chatId)).at(-1)?.toolRun?.status).toBe('cancelled');
   expect(toolServer.calls).toEqual([]);
+});
+
+test('does not apply Always allow to a server that has moved to another host', async () => {
+  const { services, providerServer, chatId, serverId, form } = await createChatWithTools({
+    autoApprove: false,
+  });
+  providerServer.queueReply({ toolCalls: [toolCall] });
+  const movedForm = { ...form, url: form.url.replace('127.0.0.1', 'localhost') };
+  services.chatTurns.subscribe(event => {
+    if (event.type !== 'approval_requested') return;
+    void updateToolServer(services, serverId, movedForm).then(() =>
+      services.chatTurns.decideToolCall(event.messageId, 'always_allow')
+    );
+  });
+
+  await sendText(services, chatId, 'What is on?');
+
+  expect(await listServerTools(services.database, serverId)).toContainEqual(
+    expect.objectContaining({ name: 'list_events', autoApprove: false })
+  );
 });

@@ -99,6 +99,14 @@ test('throws message_too_long when the new message alone does not fit', () => {
   expect(() => buildContext(input)).toThrow('tokenCount is 44, expected at most 30');
 });
 
+test('names the tools as the cause when they are most of a request that does not fit', () => {
+  const tools = [{ name: 'lookup', description: fortyTokens, inputSchema: {} }];
+
+  expect(() => buildContext(createInput({ tokenBudget: 30, tools }))).toThrow(
+    expect.objectContaining({ code: 'tool_definitions_too_long' })
+  );
+});
+
 test('shortens a tool result of the current turn that does not fit', () => {
   const messages = [createUser('new'), createCall('a'), createResult('a', 'x'.repeat(50_000))];
 

@@ -35,21 +35,22 @@ export interface Context {
 
 /**
  * Fits a request into `tokenBudget`. Example dialogue is dropped first, then whole turns of history,
- * oldest first, then the lowest-ranked chunks. Throws `message_too_long` if that is not enough.
+ * oldest first, then the lowest-ranked chunks. If that is not enough, it throws `message_too_long`,
+ * or `tool_definitions_too_long` when the tools are most of the request.
  */
 export function buildContext(input: ContextInput): Context {
   const { tokenBudget, tools } = input;
   const earlierTurns = splitIntoTurns(input.messages);
   const lastTurn = earlierTurns.pop() ?? normalizeMessages([]);
-  let remainingTokens =
-    tokenBudget - countSectionTokens(input.systemPrompt) - countToolTokens(tools);
+  const toolTokenCount = countToolTokens(tools);
+  let remainingTokens = tokenBudget - countSectionTokens(input.systemPrompt) - toolTokenCount;
 
   const currentTurn = truncateToolResults(lastTurn, remainingTokens);
   remainingTokens -= countMessageTokens(currentTurn);
   if (remainingTokens < 0) {
     const tokenCount = tokenBudget - remainingTokens;
     throw new AppError(
-      'message_too_long',
+      toolTokenCount > tokenCount / 2 ? 'tool_definitions_too_long' : 'message_too_long',
       `tokenCount is ${tokenCount}, expected at most ${tokenBudget}`,
       { tokenCount, tokenBudget }
     );

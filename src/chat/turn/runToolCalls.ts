@@ -2,8 +2,8 @@ import { hasErrorCode, type Message, type ToolRun, type ToolRunStatus } from '..
 import {
   formatToolResult,
   isAutoApproved,
+  rememberApproval,
   resolveToolCall,
-  setToolAutoApprove,
   type OfferedTool,
 } from '../../tools';
 import { createMessage } from '../messageTable';
@@ -12,9 +12,10 @@ import { addMessage, saveMessage } from './turnMessages';
 
 /** A tool message is `pending` while it awaits approval, and `streaming` while its tool runs. */
 export function applyToolRun(message: Message, toolRun: ToolRun): Message {
-  if (toolRun.status === 'awaiting_approval') return { ...message, toolRun, state: 'pending' };
-  if (toolRun.status === 'running') return { ...message, toolRun, state: 'streaming' };
-  return { ...message, toolRun, state: 'done', content: formatToolResult(toolRun) };
+  // An unfinished run has content too: the model receives it if the result cannot be written.
+  const toolMessage = { ...message, toolRun, content: formatToolResult(toolRun) };
+  if (toolRun.status === 'awaiting_approval') return { ...toolMessage, state: 'pending' };
+  return { ...toolMessage, state: toolRun.status === 'running' ? 'streaming' : 'done' };
 }
 
 /** Adds one tool message per call of `reply`, each the child of the one before. */
@@ -64,12 +65,12 @@ async function runToolCall(turn: TurnContext, message: Message): Promise<void> {
 async function requestApproval(
   turn: TurnContext,
   messageId: string,
-  { target }: ToolRun
+  toolRun: ToolRun
 ): Promise<ToolRunStatus> {
   try {
     const decision = await turn.waitForDecision(messageId);
-    if (decision === 'always_allow' && target) {
-      await setToolAutoApprove(turn.database, target.toolId, true);
+    if (decision === 'always_allow') {
+      await rememberApproval(turn.database, toolRun);
       turn.notifyDataChanged(['ToolServer']);
     }
     return decision === 'deny' ? 'denied' : 'running';
