@@ -7,7 +7,8 @@ export const knowledge = {
   shortPage: 'p. {{pageNumber}}',
   destination: {
     provider: 'Document text and your questions are sent to {{providerName}} for embedding.',
-    device: 'Indexed and searched on this phone. Only matching passages go to the chat’s model.',
+    device:
+      'Indexed and searched on this phone. Only selected passages and file names go to the chat’s model.',
   },
   menu: {
     delete: 'Delete knowledge base',

@@ -9,7 +9,7 @@ export const knowledge: typeof english = {
   shortPage: '第 {{pageNumber}} 页',
   destination: {
     provider: '文档文本和你的提问会发送到 {{providerName}} 以生成向量。',
-    device: '索引和搜索都在本机完成，只有匹配的段落会发送给对话所用的模型。',
+    device: '索引和搜索都在本机完成，只有选出的段落和文件名会发送给对话所用的模型。',
   },
   menu: {
     delete: '删除知识库',

@@ -8,7 +8,7 @@ const MAX_LISTED_NAME_COUNT = 50;
 
 interface ChunkSample {
   matches: ChunkMatch[];
-  /** The knowledge base's template, followed by a description of the sample. */
+  /** A description of the sample, followed by the knowledge base's template. */
   template: string;
 }
 
@@ -39,7 +39,7 @@ export async function sampleChunks(
     );
     matches.push(...documentMatches);
   }
-  return { matches, template: `${template}\n\n${describeSample(documents, matches.length)}` };
+  return { matches, template: `${describeSample(documents, matches.length)}\n\n${template}` };
 }
 
 /** Returns `count` evenly spaced indexes below `length`, from 0. They repeat if `count` is larger. */
@@ -54,7 +54,7 @@ function describeSample(documents: readonly KnowledgeDocument[], sampleCount: nu
     .slice(0, MAX_LISTED_NAME_COUNT)
     .map(({ name }) => `- ${name.replace(/[{}]/g, '')}`);
   return [
-    `These are ${sampleCount} of the ${totalCount} passages in ${documents.length} document(s). If that is only a part, say so, and add that the user can ask about one document by its name or about a topic. The documents include:`,
+    `Below are ${sampleCount} of the ${totalCount} passages in ${documents.length} document(s). If that is only a part, say so, and add that the user can ask about one document by its name or about a topic. The documents include:`,
     ...names,
   ].join('\n');
 }
