@@ -62,8 +62,9 @@ async function searchFolder(
   if (status.availability !== 'available') return null;
   const { documentCount } = status;
 
-  // "Summarise these documents" shares neither words nor meaning with any chunk.
-  const summarySubject = parseSummaryRequest(question, previousQuestion !== '');
+  // "Summarise these documents" shares no word with any chunk. In `vector` mode, `minScore` decides.
+  const summarySubject =
+    knowledgeBase.searchMode !== 'vector' && parseSummaryRequest(question, previousQuestion !== '');
   const sample =
     summarySubject && (await sampleChunks(dependencies.database, knowledgeBase, summarySubject));
   if (sample) return { ...sample, belowMinScore: [], documentCount };

@@ -35,6 +35,15 @@ test('a summary of a topic that names no document is an ordinary search', async 
   expect(await retrieveCitations('Summarise the French Revolution')).toEqual([]);
 });
 
+test('a search by meaning applies minScore to a summary too', async () => {
+  const { retrieveCitations } = await setUpKnowledgeBase({
+    settings: { searchMode: 'vector' },
+    files: [createFileWithChunks(6)],
+  });
+
+  expect(await retrieveCitations('Summarise these documents')).toEqual([]);
+});
+
 test('tells the model that the passages are only a part', async () => {
   const { services, folderId } = await setUpLectures(['Optics.txt', 'Waves.txt']);
 
