@@ -5,6 +5,7 @@ import { loadHistory } from './context/loadHistory';
 import { editMessage } from './turn/turnActions';
 
 const createTexts = (length: number) => Array.from({ length }, (_, index) => `text ${index}`);
+const toolTurn = ['question', '', { role: 'tool' }, { role: 'assistant' }] as const;
 
 test('switching to a message shows its branch to the end', async () => {
   const chat = await createTestChat({ messages: createTexts(4) });
@@ -50,8 +51,7 @@ test('an anchored page starts 8 messages after its anchor', async () => {
 });
 
 test('a reply and its tool rounds form one group', async () => {
-  const messages = ['question', '', { role: 'tool' }, { role: 'assistant' }] as const;
-  const { services, chatId } = await createTestChat({ messages: [...messages] });
+  const { services, chatId } = await createTestChat({ messages: [...toolTurn] });
 
   const { groups } = await getBranchPage(services.database, {
     chatId,
@@ -63,6 +63,28 @@ test('a reply and its tool rounds form one group', async () => {
     ['assistant', 'tool', 'assistant'],
     ['user'],
   ]);
+});
+
+test('a page reaches back to the start of a reply with tool rounds', async () => {
+  const { services, chatId, messageIds } = await createTestChat({ messages: [...toolTurn] });
+
+  const page = await getBranchPage(services.database, { chatId, limit: 1, anchorMessageId: null });
+
+  expect(page.groups[0].map(({ id }) => id)).toEqual(messageIds.slice(1));
+});
+
+test('an anchored page reaches forward to the end of a reply with tool rounds', async () => {
+  const { services, chatId, messageIds } = await createTestChat({
+    messages: [...createTexts(8), ...toolTurn, 'next question'],
+  });
+
+  const page = await getBranchPage(services.database, {
+    chatId,
+    limit: 9,
+    anchorMessageId: messageIds[1],
+  });
+
+  expect(page.groups[0].map(({ id }) => id)).toEqual(messageIds.slice(9, 12));
 });
 
 test('history is read only up to the first user message beyond the budget', async () => {

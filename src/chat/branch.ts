@@ -10,7 +10,14 @@ export interface BranchEntry {
   role: MessageRole;
   /** All children of the message's parent, including the message, oldest first. */
   siblingIds: string[];
+  /** Whether the message is a tool result, or the model's answer to one. */
+  continuesReply: boolean;
 }
+
+type BranchRow = Pick<BranchEntry, 'id' | 'parentId' | 'role'> & {
+  siblingIds: string;
+  continuesReply: number;
+};
 
 /** Walks from message `?1` towards the root, for at most `?2` rows. A negative limit is no limit. */
 const BRANCH_CTE = `
@@ -23,6 +30,11 @@ const BRANCH_CTE = `
   )`;
 const NO_LIMIT = -1;
 
+const CONTINUES_REPLY = `EXISTS (
+  SELECT 1 FROM messages AS parent
+  WHERE parent.id = branch.parentId AND branch.role != 'user' AND 'tool' IN (branch.role, parent.role)
+)`;
+
 /** Returns up to `limit` entries, newest first, after skipping the `offset` nearest to `leafId`. */
 export async function listBranchEntries(
   executor: SqlExecutor,
@@ -30,9 +42,9 @@ export async function listBranchEntries(
   limit: number,
   offset = 0
 ): Promise<BranchEntry[]> {
-  const rows = await executor.selectAll<Omit<BranchEntry, 'siblingIds'> & { siblingIds: string }>(
+  const rows = await executor.selectAll<BranchRow>(
     `${BRANCH_CTE}
-     SELECT id, parentId, role, (
+     SELECT id, parentId, role, ${CONTINUES_REPLY} AS continuesReply, (
        SELECT json_group_array(sibling.id ORDER BY sibling.createdAt, sibling.rowNumber)
        FROM messages AS sibling
        WHERE sibling.chatId = branch.chatId AND sibling.parentId IS branch.parentId
@@ -40,7 +52,23 @@ export async function listBranchEntries(
      FROM branch WHERE depth >= ?3 ORDER BY depth`,
     [leafId, offset + limit, offset]
   );
-  return rows.map(row => ({ ...row, siblingIds: JSON.parse(row.siblingIds) as string[] }));
+  return rows.map(row => ({
+    ...row,
+    siblingIds: JSON.parse(row.siblingIds) as string[],
+    continuesReply: row.continuesReply === 1,
+  }));
+}
+
+/** Returns the depth of the last message of the reply at `depth`, or `depth` for a user message. */
+export function findReplyEndDepth(
+  executor: SqlExecutor,
+  leafId: string | null,
+  depth: number
+): Promise<number> {
+  return executor.selectValue(
+    `${BRANCH_CTE} SELECT coalesce(max(depth) + 1, 0) FROM branch WHERE NOT ${CONTINUES_REPLY}`,
+    [leafId, depth]
+  );
 }
 
 /** Returns the last `limit` messages of the branch that ends at `leafId`, oldest first. */

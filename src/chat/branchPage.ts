@@ -1,5 +1,5 @@
 import type { SqlExecutor } from '../database';
-import { findDepth, listBranchEntries, type BranchEntry } from './branch';
+import { findDepth, findReplyEndDepth, listBranchEntries, type BranchEntry } from './branch';
 import { chatTable } from './chatTable';
 
 /** How many newer messages a page shows below the message that it is opened at. */
@@ -22,6 +22,7 @@ export interface BranchPage {
   hasNewer: boolean;
 }
 
+/** Exceeds `limit` rather than split a reply, because Regenerate and Delete act on a whole group. */
 export async function getBranchPage(
   executor: SqlExecutor,
   { chatId, limit, anchorMessageId }: BranchPageRequest
@@ -30,11 +31,18 @@ export async function getBranchPage(
   const anchorDepth = anchorMessageId
     ? await findDepth(executor, activeLeafId, anchorMessageId)
     : null;
-  const offset = Math.max(0, (anchorDepth ?? 0) - NEWER_MESSAGE_COUNT);
-  const entries = await listBranchEntries(executor, activeLeafId, limit, offset);
+  const startDepth = Math.max(0, (anchorDepth ?? 0) - NEWER_MESSAGE_COUNT);
+  const endDepth = startDepth + limit;
+  const offset = await findReplyEndDepth(executor, activeLeafId, startDepth);
+  const entries = await listBranchEntries(executor, activeLeafId, endDepth - offset, offset);
+  let oldestEntry = entries.at(-1);
+  while (oldestEntry?.continuesReply) {
+    entries.push(...(await listBranchEntries(executor, oldestEntry.parentId, 1)));
+    oldestEntry = entries.at(-1);
+  }
   return {
     groups: groupEntries(entries.toReversed()).reverse(),
-    hasOlder: Boolean(entries.at(-1)?.parentId),
+    hasOlder: Boolean(oldestEntry?.parentId),
     hasNewer: offset > 0,
   };
 }
@@ -43,8 +51,7 @@ function groupEntries(entries: readonly BranchEntry[]): MessageGroup[] {
   const groups: MessageGroup[] = [];
   for (const entry of entries) {
     const lastGroup = groups.at(-1);
-    const followsToolResult = entry.role === 'assistant' && lastGroup?.at(-1)?.role === 'tool';
-    if (lastGroup && (entry.role === 'tool' || followsToolResult)) lastGroup.push(entry);
+    if (lastGroup && entry.continuesReply) lastGroup.push(entry);
     else groups.push([entry]);
   }
   return groups;
