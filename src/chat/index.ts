@@ -11,10 +11,12 @@ export {
   type BranchPageRequest,
   type MessageGroup,
 } from './branchPage';
+export { getChatDetails, type ChatDetails } from './chatDetails';
+export { getOverridesForModel } from './chatOverrides';
 export { chatTable, getChatDirectory, updateChat } from './chatTable';
 export { deriveTitle } from './chatTitle';
 export { countContextTokens, type Context, type RetrievedChunks } from './context/buildContext';
-export type { ContextMessage } from './context/contextMessage';
+export { joinSections, type ContextMessage } from './context/contextMessage';
 export {
   previewContext,
   type ContextPreview,
@@ -39,5 +41,4 @@ export {
 } from './turn/turnActions';
 export type { StreamedText, TurnContext, TurnEvent } from './turn/turnContext';
 export { listChatChanges } from './turn/turnMessages';
-export { getChatDetails, type ChatDetails } from './chatDetails';
 export * from './management';

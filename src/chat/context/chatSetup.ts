@@ -3,6 +3,7 @@ import { AppError, type Character, type Chat, type Model, type Provider } from '
 import type { Database } from '../../database';
 import { canCombineSearchWithTools, findModel, getProvider } from '../../providers';
 import { listOfferedTools, type OfferedTool } from '../../tools';
+import { getOverridesForModel } from '../chatOverrides';
 import { chatTable } from '../chatTable';
 
 export interface Persona {
@@ -37,7 +38,7 @@ export async function loadChatSetup(
   const storedModel = selectedModelId ? await findModel(database, selectedModelId) : null;
   if (!storedModel) throw new AppError('model_missing', `no model has the id ${selectedModelId}`);
 
-  const { systemPrompt, ...parameterOverrides } = chat.overrides;
+  const { systemPrompt, ...parameterOverrides } = getOverridesForModel(chat, storedModel);
   const model = { ...storedModel, ...parameterOverrides };
   const provider = await getProvider(database, model.providerId);
   const toolsOn = chat.toolsOn && model.caps.includes('tools');

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import type { ChatDetails } from '../../chat';
+import { getOverridesForModel, type ChatDetails } from '../../chat';
 import { AppBar, QueryStatus, Screen } from '../../components';
-
 import type { ScreenProps } from '../../navigation/routes';
 import { useGetChatQuery } from '../../state/chatApi';
 import { ModelPickerSheet } from '../models/ModelPickerSheet';
@@ -44,6 +43,7 @@ function ChatView({ initialMessageId, ...details }: ChatDetails & { initialMessa
   return (
     <>
       <ChatHeader {...details} onOpenModelPicker={openModelPicker} />
+      {/* Needs no offset: its parent fills the window, so its frame already reflects the insets. */}
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         {chat.activeLeafId === null ? (
           <EmptyChat {...details} />
@@ -62,7 +62,9 @@ function ChatView({ initialMessageId, ...details }: ChatDetails & { initialMessa
         visible={isModelPickerVisible}
         capability="chat"
         selectedModelId={chat.modelId}
-        onSelect={model => changeChat({ modelId: model.id })}
+        onSelect={model =>
+          changeChat({ modelId: model.id, overrides: getOverridesForModel(chat, model) })
+        }
         onClose={() => setIsModelPickerVisible(false)}
       />
     </>
