@@ -20,6 +20,7 @@ async function renderStreamingChat(messages: string[] = []) {
 
 test('acceptance check 3: Stop keeps the partial reply, and Regenerate creates a new one', async () => {
   const { user, server, reply } = await renderStreamingChat();
+  await waitFor(() => expect(screen.getByLabelText('Stop')).toBeEnabled());
 
   await pressButton(user, 'Stop');
 

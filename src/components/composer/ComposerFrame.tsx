@@ -7,6 +7,7 @@ import { createStyles, useTheme } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
 import { TextInput } from '../fields/TextInput';
 import { useHaptics } from '../primitives/haptics';
+import { usePressLock } from '../primitives/usePressLock';
 
 const MAX_LINE_COUNT = 6;
 const INPUT_PADDING_TOP = 12;
@@ -35,6 +36,8 @@ export function ComposerFrame(props: ComposerFrameProps) {
   const { t } = useTranslation('chat');
   const styles = useStyles();
   const haptics = useHaptics();
+  const sendLock = usePressLock();
+  const stopLock = usePressLock();
   const { lineHeight } = useTheme().typography.bodyLarge;
   const { fontScale, height } = useWindowDimensions();
   const maxHeight = Math.min(
@@ -42,10 +45,16 @@ export function ComposerFrame(props: ComposerFrameProps) {
     height / 4
   );
 
-  function handlePress() {
+  function handleSend() {
     haptics.playFeedback('impact');
-    if (isRunning) props.onStop();
-    else props.onSend();
+    stopLock.lockPresses();
+    props.onSend();
+  }
+
+  function handleStop() {
+    haptics.playFeedback('impact');
+    sendLock.lockPresses();
+    props.onStop();
   }
 
   return (
@@ -68,7 +77,8 @@ export function ComposerFrame(props: ComposerFrameProps) {
           <Pressable
             role="button"
             aria-label={t('composer.stop')}
-            onPress={handlePress}
+            disabled={stopLock.isLocked}
+            onPress={handleStop}
             style={({ pressed }) => [styles.stopTarget, pressed && styles.pressed]}
           >
             <View style={styles.stopCircle}>
@@ -81,8 +91,8 @@ export function ComposerFrame(props: ComposerFrameProps) {
             label={t('composer.send')}
             variant="filled"
             size={20}
-            disabled={!props.canSend}
-            onPress={handlePress}
+            disabled={!props.canSend || sendLock.isLocked}
+            onPress={handleSend}
           />
         )}
       </View>
