@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '../../../theme';
 
@@ -11,6 +12,13 @@ export interface RowChip {
 
 /** When the chips do not fit, those that are off lose their labels, then the others from the right. */
 export function ChipRow({ chips }: { chips: RowChip[] }) {
+  const { i18n } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  // A compact chip cannot report the width of its label, so the row is measured again from the start.
+  return <MeasuredRow key={`${i18n.language} ${fontScale}`} chips={chips} />;
+}
+
+function MeasuredRow({ chips }: { chips: RowChip[] }) {
   const { sizes, spacing } = useTheme();
   const [rowWidth, setRowWidth] = useState(Infinity);
   const [labelledWidths, setLabelledWidths] = useState<Record<string, number>>({});
