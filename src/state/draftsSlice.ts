@@ -14,11 +14,21 @@ export const draftsSlice = createSlice({
     changeDraft(drafts, { payload }: PayloadAction<{ chatId: string; changes: DraftChanges }>) {
       drafts[payload.chatId] = { ...drafts[payload.chatId], ...payload.changes };
     },
+    addDraftPhotos(drafts, { payload }: PayloadAction<{ chatId: string; imagePaths: string[] }>) {
+      const draft = (drafts[payload.chatId] ??= {});
+      draft.imagePaths = [...(draft.imagePaths ?? []), ...payload.imagePaths];
+    },
+    /** Puts a message that could not be sent before whatever has been entered since. */
+    restoreDraft(drafts, { payload }: PayloadAction<{ chatId: string } & MessageDraft>) {
+      const draft = (drafts[payload.chatId] ??= {});
+      draft.text = payload.text + (draft.text ?? '');
+      draft.imagePaths = [...payload.imagePaths, ...(draft.imagePaths ?? [])];
+    },
   },
   selectors: {
     selectDraftChanges: (drafts, chatId: string) => drafts[chatId],
   },
 });
 
-export const { changeDraft } = draftsSlice.actions;
+export const { addDraftPhotos, changeDraft, restoreDraft } = draftsSlice.actions;
 export const { selectDraftChanges } = draftsSlice.selectors;

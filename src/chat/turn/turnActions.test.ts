@@ -37,6 +37,16 @@ test('an edited question is sent without the messages that followed the original
   ]);
 });
 
+test('an edit is stored although the model is missing', async () => {
+  const chat = await createTestChat({ modelId: 'deleted-model', messages: ['original'] });
+
+  await expect(
+    chat.runTurn(turn => editMessage(turn, chat.messageIds[0], 'edited'))
+  ).rejects.toMatchObject({ code: 'model_missing' });
+
+  expect(await chat.readTexts()).toEqual(['edited']);
+});
+
 test("regenerating with another model leaves the chat's model unchanged", async () => {
   const chat = await createTestChat({ messages: ['question', 'answer'] });
 

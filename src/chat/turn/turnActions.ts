@@ -12,8 +12,8 @@ import type { TurnContext } from './turnContext';
 import { addMessage, saveMessage } from './turnMessages';
 
 /**
- * Calls `onSaved` once the message is stored, which is when the draft can be cleared. Rejects before
- * that when the model is missing or cannot take the message.
+ * Calls `onSaved` once the message is stored. Rejects before that when the model is missing or
+ * cannot take the message.
  */
 export async function sendMessage(
   turn: TurnContext,
@@ -54,11 +54,12 @@ export async function sendImagePrompt(
   await addImageReply(turn, imageRequest, message.id);
 }
 
-/** Adds a sibling with `text`. A user message is then answered. */
+/** Adds a sibling with `text` and calls `onSaved`. A user message is then answered. */
 export async function editMessage(
   turn: TurnContext,
   messageId: string,
-  text: string
+  text: string,
+  onSaved?: () => void
 ): Promise<void> {
   const { chatId, parentId, role, images, imageRequest, citations, modelId, modelName } =
     await messageTable.get(turn.database, messageId);
@@ -74,6 +75,7 @@ export async function editMessage(
     imageRequest: imageRequest && { ...imageRequest, prompt: text },
   });
   await addMessage(turn, sibling);
+  onSaved?.();
   if (role === 'user') await answerLastMessage(turn);
 }
 

@@ -9,12 +9,26 @@ export function useChatActivity(chatId: string): ChatActivity {
   return useAppSelector(state => selectChatActivity(state, chatId));
 }
 
-/** Returns a function that runs a turn in the chat, and shows a failure that no message stores. */
+type TurnAction = (turn: TurnContext, onSaved: () => void) => Promise<void>;
+
+/**
+ * Returns a function that runs a turn in the chat, and shows a failure that no message stores. If
+ * `action` fails before it calls `onSaved`, `onUnsaved` runs, to give the user's text back.
+ */
 export function useStartTurn(chatId: string) {
   const { chatTurns } = useServices();
   const { showError } = useSnackbar();
-  return (action: (turn: TurnContext) => Promise<void>) => {
-    chatTurns.runTurn(chatId, action).catch(showError);
+  return (action: TurnAction, onUnsaved?: () => void) => {
+    let isSaved = false;
+    const markSaved = () => {
+      isSaved = true;
+    };
+    chatTurns
+      .runTurn(chatId, turn => action(turn, markSaved))
+      .catch((error: unknown) => {
+        showError(error);
+        if (!isSaved) onUnsaved?.();
+      });
   };
 }
 

@@ -21,13 +21,13 @@ import { useServices } from '../../../state/hooks';
 export type PhotoSource = ImagePickerOptions['source'];
 
 interface AttachButtonProps {
-  imagePaths: string[];
-  onChange: (imagePaths: string[]) => void;
+  attachedCount: number;
+  onAttach: (imagePaths: string[]) => void;
   /** Receives the source whose permission is off, or `null` when a new attempt starts. */
   onDenied: (source: PhotoSource | null) => void;
 }
 
-export function AttachButton({ imagePaths, onChange, onDenied }: AttachButtonProps) {
+export function AttachButton({ attachedCount, onAttach, onDenied }: AttachButtonProps) {
   const { t } = useTranslation('chat');
   const services = useServices();
   const { showError } = useSnackbar();
@@ -37,7 +37,7 @@ export function AttachButton({ imagePaths, onChange, onDenied }: AttachButtonPro
     setIsSheetVisible(false);
     onDenied(null);
     try {
-      onChange([...imagePaths, ...(await pickPhotos(services, source, imagePaths.length))]);
+      onAttach(await pickPhotos(services, source, attachedCount));
     } catch (error) {
       if (hasErrorCode(error, 'permission_denied')) onDenied(source);
       else showError(error);

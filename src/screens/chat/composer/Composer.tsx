@@ -4,7 +4,8 @@ import { View } from 'react-native';
 
 import { isDraftEmpty, sendImagePrompt, sendMessage, type ChatDetails } from '../../../chat';
 import { ComposerFrame } from '../../../components/composer/ComposerFrame';
-import { useServices } from '../../../state/hooks';
+import { addDraftPhotos, restoreDraft } from '../../../state/draftsSlice';
+import { useAppDispatch, useServices } from '../../../state/hooks';
 import { createStyles } from '../../../theme';
 import { ImageOptionChips } from '../../images/ImageOptionChips';
 import { useImageOptions } from '../../images/useImageOptions';
@@ -24,6 +25,7 @@ interface ComposerProps extends ChatDetails {
 export function Composer({ chat, model, provider, onOpenModelPicker }: ComposerProps) {
   const { t } = useTranslation(['chat', 'images']);
   const styles = useStyles();
+  const dispatch = useAppDispatch();
   const { chatTurns } = useServices();
   const activity = useChatActivity(chat.id);
   const startTurn = useStartTurn(chat.id);
@@ -34,13 +36,23 @@ export function Composer({ chat, model, provider, onOpenModelPicker }: ComposerP
   useDraftPersistence(chat, draft.text);
 
   const lacksVision = draft.imagePaths.length > 0 && !model?.caps.includes('vision');
-  const setImagePaths = (imagePaths: string[]) => updateDraft({ imagePaths });
-  const clearDraft = () => updateDraft({ text: '', imagePaths: [] });
+
+  function sendDraft() {
+    updateDraft({ text: '', imagePaths: [] });
+    startTurn(
+      (turn, onSaved) => sendMessage(turn, draft, onSaved),
+      () => dispatch(restoreDraft({ chatId: chat.id, ...draft }))
+    );
+  }
 
   // Attached photos stay in the draft for the next text message.
   function sendPrompt() {
     if (!imageRequest) return;
-    startTurn(turn => sendImagePrompt(turn, imageRequest, () => updateDraft({ text: '' })));
+    updateDraft({ text: '' });
+    startTurn(
+      (turn, onSaved) => sendImagePrompt(turn, imageRequest, onSaved),
+      () => dispatch(restoreDraft({ chatId: chat.id, text: draft.text, imagePaths: [] }))
+    );
   }
 
   // Both modes use one frame, so that switching keeps the input focused.
@@ -53,12 +65,17 @@ export function Composer({ chat, model, provider, onOpenModelPicker }: ComposerP
   const textModeProps = {
     label: t('composer.placeholder'),
     canSend: !!model && !lacksVision && !isDraftEmpty(draft),
-    onSend: () => startTurn(turn => sendMessage(turn, draft, clearDraft)),
-    header: <AttachmentStrip imagePaths={draft.imagePaths} onChange={setImagePaths} />,
+    onSend: sendDraft,
+    header: (
+      <AttachmentStrip
+        imagePaths={draft.imagePaths}
+        onChange={imagePaths => updateDraft({ imagePaths })}
+      />
+    ),
     leadingButton: (
       <AttachButton
-        imagePaths={draft.imagePaths}
-        onChange={setImagePaths}
+        attachedCount={draft.imagePaths.length}
+        onAttach={imagePaths => dispatch(addDraftPhotos({ chatId: chat.id, imagePaths }))}
         onDenied={setDeniedSource}
       />
     ),
