@@ -5,12 +5,14 @@ import { pressButton } from '../support/userActions';
 
 const messages = ['First question', 'First **answer**'];
 
-test('Copy puts the Markdown of a reply on the clipboard', async () => {
-  const { user, platform } = await renderChat({ messages });
+test('Copy puts the Markdown of every round of a reply on the clipboard', async () => {
+  const { user, platform } = await renderChat({
+    messages: ['question', 'Let me **look**.', { role: 'tool', content: 'result' }, 'Found it.'],
+  });
 
   await pressButton(user, 'Copy');
 
-  expect(platform.device.clipboardText).toBe('First **answer**');
+  expect(platform.device.clipboardText).toBe('Let me **look**.\n\nFound it.');
 });
 
 test('editing a question answers it on a new branch', async () => {
@@ -24,6 +26,32 @@ test('editing a question answers it on a new branch', async () => {
 
   expect(await screen.findByText('New answer')).toBeOnTheScreen();
   expect(screen.getByText('2/2')).toBeOnTheScreen();
+});
+
+test('an edit that cannot be stored returns to the editor', async () => {
+  const { user, services } = await renderChat({ messages });
+  await pressButton(user, 'Edit');
+  await user.paste(await screen.findByDisplayValue('First **answer**'), 'Edited answer');
+  await services.database.execute('PRAGMA query_only = ON');
+
+  await pressButton(user, 'Done');
+
+  await screen.findByText('Storage problem');
+  expect(await screen.findByDisplayValue('Edited answer')).toBeOnTheScreen();
+});
+
+test('a reply that failed halfway can be continued', async () => {
+  const { user, server } = await renderChat({
+    messages: [
+      'question',
+      { content: 'One, two,', state: 'error', error: { code: 'reply_interrupted', detail: '' } },
+    ],
+  });
+  server.queueReply({ content: ' three.' });
+
+  await pressButton(user, 'Continue');
+
+  expect(await screen.findByText('One, two, three.')).toBeOnTheScreen();
 });
 
 test('the active branch survives a relaunch', async () => {

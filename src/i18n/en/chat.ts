@@ -107,7 +107,6 @@ export const chat = {
   branch: {
     previous: 'Previous branch',
     next: 'Next branch',
-    position: 'Branch {{number}} of {{count}}',
   },
   parameters: {
     title: 'Parameters',

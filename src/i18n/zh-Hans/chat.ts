@@ -92,7 +92,6 @@ export const chat: typeof english = {
   branch: {
     previous: '上一个分支',
     next: '下一个分支',
-    position: '第 {{number}} 个分支，共 {{count}} 个',
   },
   parameters: {
     title: '参数',

@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
 
-import type { BranchEntry, MessageGroup } from '../../../chat';
+import { isUnfinished, type BranchEntry, type MessageGroup } from '../../../chat';
 import { MAX_TOOL_ROUNDS } from '../../../core';
 import { createStyles } from '../../../theme';
 import { ToolRoundLimitNotice } from '../../tools/ToolRoundLimitNotice';
@@ -25,11 +25,13 @@ export function AssistantReply({ group, isLast }: { group: MessageGroup; isLast:
   const { chatId } = useMessageList();
   const steps = splitIntoSteps(group);
   const lastMessage = useMessage(steps.at(-1)?.messageId ?? group[0].id);
-  const isRunning = useChatActivity(chatId) !== 'idle' && isLast;
+  const isBusy = useChatActivity(chatId) !== 'idle';
   if (!lastMessage) return <MessagePlaceholder />;
 
-  const isStopped =
-    !isRunning && (lastMessage.state === 'cancelled' || lastMessage.toolCalls.length > 0);
+  const endsWithToolRound = lastMessage.toolCalls.length > 0;
+  // A finished reply is still the last row for a moment after the next turn has started.
+  const isRunning = isBusy && isLast && (isUnfinished(lastMessage) || endsWithToolRound);
+  const isStopped = !isRunning && (lastMessage.state === 'cancelled' || endsWithToolRound);
   return (
     <View style={styles.reply}>
       <ReplyHeader message={lastMessage} isStopped={isStopped} />

@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import TextCursor from 'lucide-react-native/icons/text-cursor';
 import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { deriveTitle, editMessage } from '../../../chat';
@@ -20,13 +21,14 @@ import { useDeleteMessagesMutation } from '../../../state/chatApi';
 import { ModelPickerSheet } from '../../models/ModelPickerSheet';
 import { useChatActivity, useStartTurn } from '../turnHooks';
 import { useCopyText } from '../useCopyText';
-import { useDisplayText } from './messageHooks';
 import { SelectTextSheet } from './SelectTextSheet';
 
 export type MessageOverlay = 'menu' | 'selection' | 'editor' | 'modelPicker' | 'deletion';
 
 interface MessageOverlaysProps {
   message: Message;
+  /** What Copy and Select text use: the displayed text of all of `messageIds`. */
+  text: string;
   /** What Delete removes: the message, or all the messages of its reply. */
   messageIds: string[];
   overlay: MessageOverlay | null;
@@ -37,6 +39,7 @@ interface MessageOverlaysProps {
 /** A message's menu, and the sheets and the dialog that the menu leads to. */
 export function MessageOverlays({
   message,
+  text,
   messageIds,
   overlay,
   onChangeOverlay,
@@ -44,12 +47,12 @@ export function MessageOverlays({
 }: MessageOverlaysProps) {
   const { t } = useTranslation(['chat', 'common']);
   const { chatId } = message;
-  const text = useDisplayText(message);
   const copyText = useCopyText();
   const startTurn = useStartTurn(chatId);
   const isBusy = useChatActivity(chatId) !== 'idle';
   const { showError } = useSnackbar();
   const [deleteMessages] = useDeleteMessagesMutation();
+  const [unsavedText, setUnsavedText] = useState<string | null>(null);
   const isImageReply = message.role === 'assistant' && message.imageRequest !== null;
   const closeOverlay = () => onChangeOverlay(null);
   const getOverlayProps = (name: MessageOverlay) => ({
@@ -60,6 +63,22 @@ export function MessageOverlays({
   function copyMessage() {
     closeOverlay();
     copyText(text);
+  }
+
+  function submitEdit(editedText: string) {
+    if (editedText === message.content) return;
+    startTurn(
+      (turn, onSaved) => editMessage(turn, message.id, editedText, onSaved),
+      () => {
+        setUnsavedText(editedText);
+        onChangeOverlay('editor');
+      }
+    );
+  }
+
+  function closeEditor() {
+    setUnsavedText(null);
+    closeOverlay();
   }
 
   function confirmDeletion() {
@@ -110,17 +129,15 @@ export function MessageOverlays({
       </BottomSheet>
       <SelectTextSheet {...getOverlayProps('selection')} text={text} />
       <TextEditorSheet
-        {...getOverlayProps('editor')}
+        visible={overlay === 'editor'}
+        onClose={closeEditor}
         title={t('actions.editTitle')}
         subtitle={t('actions.editSubtitle')}
-        value={message.content}
+        value={unsavedText ?? message.content}
         validate={editedText =>
           editedText.trim() || message.images.length > 0 ? undefined : t('actions.editEmpty')
         }
-        onSubmit={editedText => {
-          if (editedText !== message.content)
-            startTurn(turn => editMessage(turn, message.id, editedText));
-        }}
+        onSubmit={submitEdit}
       />
       <ModelPickerSheet
         {...getOverlayProps('modelPicker')}

@@ -1,8 +1,8 @@
+import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Copy from 'lucide-react-native/icons/copy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   answerLastMessage,
   continueReply,
+  joinSections,
   regenerateReply,
   type MessageGroup,
 } from '../../../chat';
@@ -19,7 +20,7 @@ import { useMessageList } from '../list/messageListContext';
 import { useChatActivity, useStartTurn } from '../turnHooks';
 import { useCopyText } from '../useCopyText';
 import { BranchSwitcher } from './BranchSwitcher';
-import { useDisplayText } from './messageHooks';
+import { useDisplayText, useLoadedMessages } from './messageHooks';
 import { MessageOverlays, type MessageOverlay } from './MessageOverlays';
 import { ReplyNotice } from './ReplyNotice';
 import { UsageLine } from './UsageLine';
@@ -34,7 +35,12 @@ interface ReplyFooterProps {
 
 export function ReplyFooter({ group, message, isLast, isStopped }: ReplyFooterProps) {
   const { t } = useTranslation(['chat', 'common']);
-  const text = useDisplayText(message);
+  const messageIds = group.map(({ id }) => id);
+  const assistantMessages = useLoadedMessages(messageIds).filter(({ role }) => role !== 'tool');
+  const text = useDisplayText({
+    id: message.id,
+    content: joinSections(assistantMessages.map(({ content }) => content)),
+  });
   const copyText = useCopyText();
   const { openModelPicker } = useMessageList();
   const startTurn = useStartTurn(message.chatId);
@@ -42,6 +48,7 @@ export function ReplyFooter({ group, message, isLast, isStopped }: ReplyFooterPr
   const [overlay, setOverlay] = useState<MessageOverlay | null>(null);
   const [firstEntry] = group;
   const isGreeting = firstEntry.parentId === null && !message.imageRequest;
+  const canContinue = isLast && (isStopped || (message.error !== null && message.content !== ''));
 
   function regenerate(modelId?: string) {
     startTurn(turn => regenerateReply(turn, firstEntry.id, modelId));
@@ -80,15 +87,16 @@ export function ReplyFooter({ group, message, isLast, isStopped }: ReplyFooterPr
               onPress={regenerate}
             />
           )}
-          {isStopped && isLast && (
+          {canContinue && (
             <IconButton
               {...buttonProps}
               icon={Play}
               label={t('actions.continue')}
+              disabled={isBusy}
               onPress={resumeReply}
             />
           )}
-          {text !== '' && (
+          {message.content !== '' && (
             <IconButton
               {...buttonProps}
               icon={Pencil}
@@ -108,12 +116,13 @@ export function ReplyFooter({ group, message, isLast, isStopped }: ReplyFooterPr
           ))}
         </View>
         <View style={styles.usage}>
-          <UsageLine group={group} />
+          <UsageLine messages={assistantMessages} />
         </View>
       </View>
       <MessageOverlays
         message={message}
-        messageIds={group.map(({ id }) => id)}
+        text={text}
+        messageIds={messageIds}
         overlay={overlay}
         onChangeOverlay={setOverlay}
         onRegenerate={isGreeting ? undefined : regenerate}

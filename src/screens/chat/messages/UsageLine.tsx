@@ -1,21 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
 
-import type { MessageGroup } from '../../../chat';
 import { Text } from '../../../components';
+import type { Message } from '../../../core';
 import { useFormatters } from '../../../i18n';
-import { selectCachedMessages } from '../../../state/chatApi';
-import { useAppSelector } from '../../../state/hooks';
 import { joinCaption } from '../../../text';
 import { useMessageList } from '../list/messageListContext';
 
 /** The tokens, cost and time of all the requests of one reply. */
-export function UsageLine({ group }: { group: MessageGroup }) {
+export function UsageLine({ messages }: { messages: Message[] }) {
   const { t } = useTranslation('chat');
   const { formatCost, formatDuration, formatNumber } = useFormatters();
   const { characterId } = useMessageList();
-  const messageIds = group.map(({ id }) => id);
-  const messages = useAppSelector(state => selectCachedMessages(state, messageIds), shallowEqual);
   if (messages.every(({ tokensOut }) => tokensOut === null)) return null;
 
   function sumField(field: 'tokensIn' | 'tokensOut' | 'costUsd' | 'durationMs') {

@@ -68,6 +68,7 @@ function Bubble({ message }: { message: Message }) {
       </View>
       <MessageOverlays
         message={message}
+        text={text}
         messageIds={[message.id]}
         overlay={overlay}
         onChangeOverlay={setOverlay}

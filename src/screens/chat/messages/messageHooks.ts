@@ -1,10 +1,11 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import { shallowEqual } from 'react-redux';
 
 import { replaceMacros } from '../../../characters';
 import { isUnfinished, markInterrupted } from '../../../chat';
 import type { Message } from '../../../core';
 import { useGetCharacterSummaryQuery } from '../../../state/charactersApi';
-import { useGetMessageQuery } from '../../../state/chatApi';
+import { selectCachedMessages, useGetMessageQuery } from '../../../state/chatApi';
 import { useAppSelector } from '../../../state/hooks';
 import { selectChatActivity } from '../../../state/turnsSlice';
 import { useUserName } from '../../characters/useUserName';
@@ -19,6 +20,11 @@ export function useMessage(messageId: string): Message | null {
       !!message && isUnfinished(message) && selectChatActivity(state, message.chatId) === 'idle'
   );
   return message && isAbandoned ? markInterrupted(message) : message;
+}
+
+/** Returns those of the messages that `useMessage` has loaded. */
+export function useLoadedMessages(messageIds: readonly string[]): Message[] {
+  return useAppSelector(state => selectCachedMessages(state, messageIds), shallowEqual);
 }
 
 export function useCharacter() {
