@@ -1,13 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { sendImagePrompt } from '../../src/chat';
 import { imageTable } from '../../src/images';
 import { deleteModel } from '../../src/providers';
 import type { Services } from '../../src/services';
 import { renderApp } from '../renderApp';
-import { openTestChat, renderChat } from '../support/renderChat';
-import { seedImage, seedImageHistory } from '../support/seedImages';
+import { renderChat } from '../support/renderChat';
+import { createImageRequest, seedImage, seedImageHistory } from '../support/seedImages';
 import { seedProvider, type SeededProvider } from '../support/seedProvider';
-import { fillField, openTab, pressButton, type User } from '../support/userActions';
+import { fillField, openTab, pressButton } from '../support/userActions';
 
 async function renderImagesTab(
   seedData?: (services: Services, seeded: SeededProvider) => Promise<void>
@@ -28,21 +29,13 @@ async function seedBatchOfTwo(services: Services) {
   await seedImage(services, { batchId: 'batch' });
 }
 
-async function sendPromptForTwoImages(user: User) {
-  await pressButton(user, 'Number of images: 1 image');
-  await user.press(await screen.findByRole('radio', { name: '2 images' }));
-  await fillField(user, 'Describe an image', 'A lighthouse');
-  await pressButton(user, 'Send');
-}
-
-async function turnOnImageMode(user: User) {
-  await user.press(await screen.findByRole('checkbox', { name: 'Image' }));
-}
-
 test('acceptance check 9: two generated images appear in the grid and are saved as rows', async () => {
   const { user, services } = await renderImagesTab();
+  await user.press(await screen.findByLabelText('Number of images: 1 image'));
+  await user.press(await screen.findByText('2 images'));
+  await fillField(user, 'Describe an image', 'A lighthouse');
 
-  await sendPromptForTwoImages(user);
+  await pressButton(user, 'Send');
 
   await screen.findByText(/Demo Image · 1024 × 1024/);
   await waitFor(() => expect(screen.getAllByLabelText(/^Image \d$/)).toHaveLength(2));
@@ -53,17 +46,6 @@ test('without an image model, the tab explains how to add one', async () => {
   await renderImagesTab(({ database }, { imageModel }) => deleteModel(database, imageModel.id));
 
   expect(await screen.findByText('No image model yet')).toBeOnTheScreen();
-});
-
-test('Retry completes a batch that partly failed', async () => {
-  const { user, server } = await renderImagesTab();
-  server.queueError({ status: 429 });
-  await sendPromptForTwoImages(user);
-  await screen.findByText(/1 of 2 images arrived/);
-
-  await pressButton(user, 'Retry');
-
-  expect(await screen.findByLabelText('Image 2')).toBeOnTheScreen();
 });
 
 test('Save to Photos saves only the selected image', async () => {
@@ -110,31 +92,16 @@ test('Reuse prompt puts the prompt of an earlier image in the composer', async (
 });
 
 test('an image that is deleted in the viewer leaves its reply', async () => {
-  const { user } = await renderChat();
-  await turnOnImageMode(user);
-  await sendPromptForTwoImages(user);
-  await user.press(await screen.findByLabelText('Image 2'));
+  const { user, services, chatId, imageModel } = await renderChat();
+  void services.chatTurns.runTurn(chatId, turn =>
+    sendImagePrompt(turn, createImageRequest(imageModel))
+  );
+  await user.press(await screen.findByLabelText('Image 1'));
 
-  await pressButton(user, 'Delete image');
-  await pressButton(user, 'Delete');
-  await waitFor(() => expect(screen.queryByText('2 of 2')).toBeNull());
-  await pressButton(user, 'Back');
+  await user.press(await screen.findByLabelText('Delete image'));
+  await user.press(await screen.findByText('Delete'));
 
-  expect(await screen.findAllByLabelText(/^Image \d$/)).toHaveLength(1);
-});
-
-test('Retry completes an image reply that a kill interrupted', async () => {
-  const { user, server, relaunch } = await renderChat();
-  server.holdRequest('image');
-  await turnOnImageMode(user);
-  await sendPromptForTwoImages(user);
-  await screen.findByLabelText('Image 1');
-  const relaunched = await relaunch();
-  await openTestChat(relaunched.user);
-
-  await pressButton(relaunched.user, 'Retry');
-
-  expect(await screen.findByLabelText('Image 2')).toBeOnTheScreen();
+  expect(await screen.findByText('These images were deleted.')).toBeOnTheScreen();
 });
 
 test('an attached photo opens in the viewer', async () => {

@@ -5,6 +5,9 @@ import { imageTable } from '../../images';
 import { getChatDirectory } from '../chatTable';
 import { deleteGeneratedImage } from '../deleteGeneratedImage';
 import { deleteMessages } from '../deleteMessages';
+import { deleteChats } from '../management';
+import { messageTable } from '../messageTable';
+import { recoverTurns } from './recoverTurns';
 import {
   continueReply,
   editMessage,
@@ -94,6 +97,17 @@ test('Retry requests only the missing images of the same reply', async () => {
   expect(server.getRequests('image')).toHaveLength(3);
 });
 
+test('Retry completes a reply that a kill interrupted', async () => {
+  const { services, runTurn, readReply } = await createStoppedChat();
+  const { id } = await readReply();
+  await messageTable.update(services.database, id, { state: 'pending' });
+  await recoverTurns(services.database, services.chatTurns);
+
+  await runTurn(turn => retryReply(turn, id));
+
+  expect((await readReply()).images).toHaveLength(2);
+});
+
 test('Regenerate adds a sibling with a new image', async () => {
   const { sendPrompt, runTurn, readReply, listImages } = await createImageChat();
   await sendPrompt();
@@ -133,6 +147,17 @@ test('deleting the reply deletes its image rows and files', async () => {
 
   expect(await listImages()).toEqual([]);
   expect(await listFiles()).toEqual([]);
+});
+
+test('deleting the chat deletes its image rows and files', async () => {
+  const { services, chatId, sendPrompt, listImages } = await createImageChat();
+  await sendPrompt();
+  const [{ path }] = await listImages();
+
+  await deleteChats(services, [chatId]);
+
+  expect(await listImages()).toEqual([]);
+  expect(await services.fileSystem.hasPath(path)).toBe(false);
 });
 
 test('deleting an image deletes its row, its file and its path in the reply', async () => {
