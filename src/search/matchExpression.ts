@@ -1,6 +1,7 @@
 import { isCjkWord, splitWords, tokenizeWord } from '../text';
 
-const MAX_QUERY_WORD_COUNT = 16;
+/** A query with few matches reads every index entry of each of its words. */
+const MAX_QUERY_WORD_COUNT = 8;
 /** A long prefix reads all of its matches, so the earlier words of a long query match whole words. */
 const MAX_PREFIX_COUNT = 4;
 

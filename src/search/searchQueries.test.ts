@@ -48,6 +48,15 @@ test('returns the newest matches, up to the limit', async () => {
   ]);
 });
 
+test('an older message that was stored later, as an import does, is not the newest', async () => {
+  const messages = [
+    { content: 'rent now', createdAt: 2 },
+    { content: 'rent then', createdAt: 1 },
+  ];
+
+  expect(await searchTexts(messages, 'rent', 1)).toEqual(['rent now']);
+});
+
 test('does not search tool results', async () => {
   expect(await searchTexts([{ role: 'tool', content: 'rent' }], 'rent')).toEqual([]);
 });

@@ -2,6 +2,12 @@ import type { Chat, Message } from '../core';
 import type { SqlExecutor } from '../database';
 import { buildMatchExpression } from './matchExpression';
 
+/**
+ * The index is in storage order, which a duplicate or an import makes differ from date order. Sorting
+ * reads the row of each match, so a search sorts only this many more than it returns.
+ */
+const EXTRA_MATCH_COUNT = 500;
+
 export type MessageMatch = Pick<
   Message,
   'id' | 'chatId' | 'role' | 'modelName' | 'content' | 'createdAt'
@@ -22,7 +28,7 @@ export async function searchTitles(
   return rows.map(row => row.id);
 }
 
-/** Returns the most recently stored matches. The index has that order, so it stops at `limit`. */
+/** Returns the newest match first. */
 export function searchMessages(
   executor: SqlExecutor,
   query: string,
@@ -31,11 +37,14 @@ export function searchMessages(
   return executor.selectAll(
     `SELECT messages.id, chatId, role, modelName, content, messages.createdAt,
        title, folderId, characterId
-     FROM messageSearch
-     JOIN messages ON messages.rowNumber = messageSearch.rowid
-     JOIN chats ON chats.id = messages.chatId
-     WHERE messageSearch MATCH ? AND lastMessageAt IS NOT NULL
-     ORDER BY messageSearch.rowid DESC LIMIT ?`,
-    [buildMatchExpression(query), limit]
+     FROM (
+       SELECT rowid AS rowNumber FROM messageSearch
+       WHERE messageSearch MATCH ? ORDER BY rowid DESC LIMIT ?
+     )
+     CROSS JOIN messages USING (rowNumber)
+     CROSS JOIN chats ON chats.id = messages.chatId
+     WHERE lastMessageAt IS NOT NULL
+     ORDER BY messages.createdAt DESC, messages.rowNumber DESC LIMIT ?`,
+    [buildMatchExpression(query), limit + EXTRA_MATCH_COUNT, limit]
   );
 }
