@@ -17,7 +17,7 @@ const usageApi = api.injectEndpoints({
   endpoints: build => ({
     getUsageReport: build.query({
       queryFn: createQueryFn(({ database }, period: Period) => getUsageReport(database, period)),
-      providesTags: ['Usage'],
+      providesTags: ['Usage', 'Model'],
     }),
     listContactedHosts: build.query({
       queryFn: createQueryFn(async (services, period: Period) =>

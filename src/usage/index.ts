@@ -10,5 +10,11 @@ export {
   type LoggedRequest,
   type RequestFilter,
 } from './requestLog';
-export { calculateCostUsd, recordUsage, type TokenUsage } from './usageRecords';
+export {
+  calculateCostUsd,
+  hasPrice,
+  recordUsage,
+  type TokenPrices,
+  type TokenUsage,
+} from './usageRecords';
 export { getUsageReport, type UsageReport } from './usageReport';

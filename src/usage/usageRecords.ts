@@ -35,12 +35,21 @@ export const usageRecordTable = defineTable<UsageRecord>({
   },
 });
 
-/** Returns `null` when `model` has no price. */
-export function calculateCostUsd(model: Model, { tokensIn, tokensOut }: TokenUsage): number | null {
-  const { inputPricePerMillionTokens: inputPrice, outputPricePerMillionTokens: outputPrice } =
-    model;
-  if (inputPrice === null && outputPrice === null) return null;
-  return (tokensIn * (inputPrice ?? 0) + tokensOut * (outputPrice ?? 0)) / 1_000_000;
+export type TokenPrices = Pick<Model, 'inputPricePerMillionTokens' | 'outputPricePerMillionTokens'>;
+
+export function hasPrice(prices: TokenPrices): boolean {
+  return prices.inputPricePerMillionTokens !== null || prices.outputPricePerMillionTokens !== null;
+}
+
+/** Returns `null` when neither price is set. */
+export function calculateCostUsd(
+  prices: TokenPrices,
+  { tokensIn, tokensOut }: Pick<TokenUsage, 'tokensIn' | 'tokensOut'>
+): number | null {
+  if (!hasPrice(prices)) return null;
+  const inputPrice = prices.inputPricePerMillionTokens ?? 0;
+  const outputPrice = prices.outputPricePerMillionTokens ?? 0;
+  return (tokensIn * inputPrice + tokensOut * outputPrice) / 1_000_000;
 }
 
 export async function recordUsage(

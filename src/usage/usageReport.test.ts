@@ -1,4 +1,6 @@
 import { createTestDatabase } from '../../test/support/createTestDatabase';
+import { createTestServices } from '../../test/support/createTestServices';
+import { seedProvider } from '../../test/support/seedProvider';
 import { seedUsage } from '../../test/support/seedUsage';
 import type { Period } from './periods';
 import type { UsageRecord } from './usageRecords';
@@ -65,6 +67,21 @@ test('reports an unknown cost as null instead of 0', async () => {
   const report = await createReport([{ costUsd: null }]);
 
   expect(report.totals.costUsd).toBeNull();
+});
+
+test('applies the current prices only to requests that were recorded without a cost', async () => {
+  const services = await createTestServices();
+  const { reasoningModel } = await seedProvider(services);
+  // The model's output price is $10 per million tokens.
+  const record = { modelId: reasoningModel.id, tokensIn: 0, tokensOut: 1_000_000, createdAt: now };
+  await seedUsage(services.database, [
+    { ...record, costUsd: null },
+    { ...record, costUsd: 3 },
+  ]);
+
+  const report = await getUsageReport(services.database, 'week', now);
+
+  expect(report.totals.costUsd).toBe(13);
 });
 
 test('marks a total as estimated when one of its records is', async () => {

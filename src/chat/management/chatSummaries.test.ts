@@ -1,5 +1,6 @@
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
-import { listFolderChats } from './chatSummaries';
+import { seedChat } from '../../../test/support/seedChat';
+import { findLastUsedModelId, getChatSummary, listFolderChats } from './chatSummaries';
 
 test('reads a page of chats in the order of an index, without sorting the folder', async () => {
   const database = await createTestDatabase();
@@ -11,4 +12,20 @@ test('reads a page of chats in the order of an index, without sorting the folder
 
   expect(plan).toContain('USING INDEX listedChats');
   expect(plan).not.toContain('TEMP B-TREE');
+});
+
+test('an older chat that was stored later does not change the last used model', async () => {
+  const database = await createTestDatabase();
+  await seedChat({ database }, { modelId: 'current', lastMessageAt: 2, messages: ['Hello'] });
+  await seedChat({ database }, { modelId: 'imported', lastMessageAt: 1, messages: ['Hello'] });
+
+  expect(await findLastUsedModelId(database)).toBe('current');
+});
+
+test('the cost of a chat covers all its branches', async () => {
+  const database = await createTestDatabase();
+  const messages = ['First', { costUsd: 0.25 }, { parentId: null }, { costUsd: 0.5 }];
+  const { chatId } = await seedChat({ database }, { modelId: 'model', messages });
+
+  expect((await getChatSummary(database, chatId)).costUsd).toBe(0.75);
 });

@@ -76,20 +76,24 @@ export function listChatSummaries(
   );
 }
 
+/** `costUsd` covers the replies on all branches. */
 export async function getChatSummary(
   executor: SqlExecutor,
   chatId: string
-): Promise<CountedChatSummary> {
+): Promise<CountedChatSummary & { costUsd: number }> {
   const [summary] = await listChatSummaries(executor, [chatId]);
   if (!summary) throw new AppError('not_found', `chats has no row with id ${chatId}`);
-  return summary;
+  const costUsd = await executor.selectValue<number>(
+    'SELECT total(costUsd) FROM messages WHERE chatId = ?',
+    [chatId]
+  );
+  return { ...summary, costUsd };
 }
 
 /** Returns the model of the chat that has the newest message. It can have been deleted. */
 export async function findLastUsedModelId(executor: SqlExecutor): Promise<string | null> {
   const chat = await executor.selectFirst<Pick<Chat, 'modelId'>>(
-    `SELECT modelId FROM chats
-     WHERE id = (SELECT chatId FROM messages ORDER BY rowNumber DESC LIMIT 1)`
+    'SELECT modelId FROM chats WHERE lastMessageAt IS NOT NULL ORDER BY lastMessageAt DESC LIMIT 1'
   );
   return chat?.modelId ?? null;
 }

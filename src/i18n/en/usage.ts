@@ -15,6 +15,11 @@ export const usage = {
     none: 'Set prices in each model’s settings',
     local: 'Local models only',
   },
+  prices: {
+    input: '{{price}} in',
+    output: '{{price}} out',
+    perMillionTokens: '{{prices}} per\u00a01M',
+  },
   metric: 'Show',
   metrics: { tokens: 'Tokens', cost: 'Cost' },
   byDay: 'By day',
@@ -24,9 +29,8 @@ export const usage = {
   local: 'Local',
   free: 'Free',
   noPrice: 'No price',
-  billingNote: 'Counted on this phone. Your provider’s bill may differ.',
-  estimateNote:
-    'Counted on this phone. Your provider’s bill may differ. “~” marks a count that includes estimates.',
+  billingNote: 'Counted on this phone, without generated images. Your provider’s bill may differ.',
+  estimateNote: '“~” marks a count that includes estimates.',
   export: 'Export CSV',
   empty: {
     title: 'No usage in this period',
@@ -62,7 +66,8 @@ export const usage = {
     requests: 'Requests',
     allHosts: 'All hosts',
     noResponse: 'No reply',
-    retentionNote: 'Requests are listed when they end and kept for 30 days.',
+    retentionNote:
+      'Requests are listed when they end and kept for 30 days. A key check is an empty request, so 400 is a normal reply to it.',
     purposes: {
       model_list: 'Model list',
       key_check: 'Key check',

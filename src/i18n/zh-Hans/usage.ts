@@ -17,6 +17,11 @@ export const usage: typeof english = {
     none: '可在模型设置中填写价格',
     local: '只使用了本地模型',
   },
+  prices: {
+    input: '输入 {{price}}',
+    output: '输出 {{price}}',
+    perMillionTokens: '{{prices}} / 百万 token',
+  },
   metric: '显示',
   metrics: { tokens: 'Token 数', cost: '费用' },
   byDay: '按天',
@@ -26,8 +31,8 @@ export const usage: typeof english = {
   local: '本地',
   free: '免费',
   noPrice: '未设价格',
-  billingNote: '用量在本机统计，可能与服务商的账单不同。',
-  estimateNote: '用量在本机统计，可能与服务商的账单不同。带“~”的数字包含估算值。',
+  billingNote: '用量在本机统计，不含图片生成，可能与服务商的账单不同。',
+  estimateNote: '带“~”的数字包含估算值。',
   export: '导出 CSV',
   empty: {
     title: '这段时间没有用量',
@@ -62,7 +67,8 @@ export const usage: typeof english = {
     requests: '请求',
     allHosts: '所有主机',
     noResponse: '无响应',
-    retentionNote: '请求结束后才会列出，并保留 30 天。',
+    retentionNote:
+      '请求结束后才会列出，并保留 30 天。验证密钥发送的是空请求，返回 400 属于正常情况。',
     purposes: {
       model_list: '模型列表',
       key_check: '验证密钥',

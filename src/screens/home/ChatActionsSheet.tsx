@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, QueryStatus, useSnackbar, type OverlayProps } from '../../components';
+import { useFormatters } from '../../i18n';
 import { useUpdateChatMutation } from '../../state/chatApi';
 import { useGetChatSummaryQuery } from '../../state/homeApi';
 import { joinCaption } from '../../text';
@@ -21,6 +22,7 @@ interface ChatActionsSheetProps extends OverlayProps {
 /** The actions of one chat. An action with a second step replaces the sheet until it ends. */
 export function ChatActionsSheet({ chatId, visible, onClose, onDeleted }: ChatActionsSheetProps) {
   const { t } = useTranslation(['home', 'errors']);
+  const { formatCost } = useFormatters();
   const { showError } = useSnackbar();
   const query = useGetChatSummaryQuery(visible && chatId ? chatId : skipToken);
   const [updateChat] = useUpdateChatMutation();
@@ -41,6 +43,7 @@ export function ChatActionsSheet({ chatId, visible, onClose, onDeleted }: ChatAc
     subtitle: joinCaption([
       chat.modelName ?? t('errors:model_missing.title'),
       t('messageCount', { count: chat.messageCount }),
+      chat.costUsd > 0 && formatCost(chat.costUsd),
     ]),
     leading: <ChatAvatar chat={chat} />,
   };

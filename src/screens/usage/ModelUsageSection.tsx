@@ -37,7 +37,9 @@ export function ModelUsageSection({ report: { models, totals } }: { report: Usag
           />
         ))}
       </ListGroup>
-      <Footnote>{t(totals.isEstimated ? 'estimateNote' : 'billingNote')}</Footnote>
+      <Footnote>
+        {t('billingNote')} {totals.isEstimated && t('estimateNote')}
+      </Footnote>
     </Section>
   );
 }

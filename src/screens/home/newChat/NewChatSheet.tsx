@@ -21,6 +21,7 @@ import { useCreateChatMutation } from '../../../state/chatApi';
 import { CharacterStrip } from '../../characters/CharacterStrip';
 import { CapabilityIcons } from '../../models/CapabilityIcons';
 import { ModelPickerSheet } from '../../models/ModelPickerSheet';
+import { ModelPrices } from '../../usage/ModelPrices';
 import { FolderPickerSheet } from '../folders/FolderPickerSheet';
 import { useFolderPath } from '../homeHooks';
 import { useModelChoice } from './useModelChoice';
@@ -80,10 +81,13 @@ export function NewChatSheet({ visible, initialFolderId, onClose }: NewChatSheet
               }
               title={model?.displayName ?? t('start.chooseModel')}
               subtitle={caption}
+              numberOfLines={2}
               trailing={model && <CapabilityIcons capabilities={model.caps} except="chat" />}
               chevron
               onPress={() => setOpenPicker('model')}
-            />
+            >
+              {model && <ModelPrices model={model} />}
+            </ListItem>
           </ListGroup>
         </Section>
         <CharacterStrip characterId={characterId} onChange={id => addChoice({ characterId: id })} />

@@ -4,7 +4,7 @@ import { useFindLastUsedModelIdQuery } from '../../../state/homeApi';
 import { useSettings } from '../../../state/hooks';
 import { useListModelsQuery, useListProvidersQuery } from '../../../state/providersApi';
 
-/** Returns the picked model, or else the default, the last used or the first chat model. */
+/** Returns the picked model, or else the default, the last used, a favourite or the first. */
 export function useModelChoice(pickedModelId: string | undefined, options: { skip: boolean }) {
   const { t } = useTranslation('home');
   const { defaultModelId } = useSettings();
@@ -18,6 +18,7 @@ export function useModelChoice(pickedModelId: string | undefined, options: { ski
     findModel(pickedModelId) ??
     findModel(defaultModelId) ??
     findModel(lastUsedQuery.data) ??
+    chatModels.find(({ isFavorite }) => isFavorite) ??
     chatModels[0];
 
   function getCaption() {
