@@ -6,6 +6,7 @@ import { PROJECT_DIRECTORY } from '../projectPaths';
 
 const LICENSE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'assets/licenses');
 export const NOTICE_FILE_PATH = path.join(LICENSE_DIRECTORY, 'notices.json');
+const STANDARD_TEXT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'scripts/licenses/standardTexts');
 
 const LICENSE_FILE_PATTERN = /^(licen[cs]e|copying|notice)/i;
 
@@ -21,6 +22,11 @@ interface LockedPackage {
   dev?: boolean;
   optional?: boolean;
   devOptional?: boolean;
+}
+
+interface PackageManifest {
+  author?: string | { name: string };
+  repository?: string | { url: string };
 }
 
 /** Collects the licences of the bundled assets and of the production dependency tree. */
@@ -52,7 +58,8 @@ function listPackageNotices(): LicenseNotice[] {
     // Which optional packages are installed depends on the build machine.
     if (packagePath === '' || dev || optional || devOptional) continue;
     const name = packagePath.replace(/^.*node_modules\//, '');
-    const text = readPackageLicenses(path.join(PROJECT_DIRECTORY, packagePath));
+    const directory = path.join(PROJECT_DIRECTORY, packagePath);
+    const text = readPackageLicenses(directory) || createStandardNotice(directory, license);
     noticesById.set(`${name}@${version}`, { name, version, license, text });
   }
   return [...noticesById.values()].sort((first, second) =>
@@ -65,6 +72,21 @@ function readPackageLicenses(packageDirectory: string): string {
     .filter(fileName => LICENSE_FILE_PATTERN.test(fileName))
     .sort()
     .map(fileName => readLicenseText(path.join(packageDirectory, fileName)))
+    .join('\n\n');
+}
+
+/** For a package without a licence file. Of a choice such as "(MIT OR ISC)", takes the first. */
+function createStandardNotice(packageDirectory: string, license: string): string {
+  const manifestJson = readFileSync(path.join(packageDirectory, 'package.json'), 'utf8');
+  const { author, repository } = JSON.parse(manifestJson) as PackageManifest;
+  const [licenseId] = license.replace('(', '').split(' OR ');
+  return [
+    author && `Author: ${typeof author === 'string' ? author : author.name}`,
+    repository && `Source: ${typeof repository === 'string' ? repository : repository.url}`,
+    `The package has no licence file. This is the standard text of its ${licenseId} licence.`,
+    readLicenseText(path.join(STANDARD_TEXT_DIRECTORY, `${licenseId}.txt`)),
+  ]
+    .filter(Boolean)
     .join('\n\n');
 }
 

@@ -12,3 +12,7 @@ test('every dependency in package.json has a notice', async () => {
 
   expect(Object.keys(dependencies).filter(name => !noticeNames.includes(name))).toEqual([]);
 });
+
+test('every notice has a licence text', async () => {
+  expect((await loadLicenseNotices()).filter(notice => notice.text === '')).toEqual([]);
+});

@@ -4,7 +4,6 @@ export interface LicenseNotice {
   version: string;
   /** An SPDX expression. */
   license: string;
-  /** Empty when the package ships no licence file. */
   text: string;
 }
 
@@ -14,7 +13,7 @@ export interface NoticeFile {
   texts: string[];
 }
 
-/** The file is about 450 KB, so it is evaluated only on demand. `npm run licenses` generates it. */
+/** The file is about 500 KB, so it is evaluated only on demand. `npm run licenses` generates it. */
 export async function loadLicenseNotices(): Promise<LicenseNotice[]> {
   const { noticeFile } = await import('./noticeFile');
   const { notices, texts }: NoticeFile = noticeFile;

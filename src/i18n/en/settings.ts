@@ -45,6 +45,5 @@ export const settings = {
     title: 'Open-source licences',
     search: 'Search packages',
     noMatch: 'No package matches',
-    noText: 'This package names its licence but doesn’t include the text.',
   },
 };

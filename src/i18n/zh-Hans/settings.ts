@@ -41,6 +41,5 @@ export const settings: typeof english = {
     title: '开源许可',
     search: '搜索软件包',
     noMatch: '没有匹配的软件包',
-    noText: '此软件包声明了许可证，但未附带许可证文本。',
   },
 };

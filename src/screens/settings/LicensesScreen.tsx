@@ -38,7 +38,7 @@ export function LicensesScreen() {
         subtitle={openNotice?.license}
       >
         <Text variant="footnote" color="textSecondary" selectable>
-          {openNotice?.text || t('noText')}
+          {openNotice?.text}
         </Text>
       </BottomSheet>
     </Screen>
