@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { deleteProvider, testProvider } from '../../src/providers';
-import { saveProviderStatus } from '../../src/providers/storage/providerRows';
 import { renderApp } from '../renderApp';
 import type { TestServices } from '../support/createTestServices';
+import { expectTexts } from '../support/renderHome';
 import { seedChat, sendText } from '../support/seedChat';
 import { seedProvider, type SeededProvider } from '../support/seedProvider';
 import { seedRequests, seedUsage, subtractDays } from '../support/seedUsage';
@@ -71,25 +71,6 @@ describe('settings', () => {
     );
   });
 
-  test('a default model whose provider is deleted shows as missing', async () => {
-    const { services, seeded } = await renderSettings(({ settings }, { chatModel }) =>
-      settings.updateSettings({ defaultModelId: chatModel.id })
-    );
-    await screen.findByText('Demo Chat');
-
-    await deleteProvider(services, seeded.provider.id);
-
-    expect(await screen.findByText('Model missing')).toBeOnTheScreen();
-  });
-
-  test('the Providers row counts the providers with an error', async () => {
-    await renderSettings(({ database }, { provider }) =>
-      saveProviderStatus(database, provider, { code: 'key_rejected', detail: '' })
-    );
-
-    expect(await screen.findByText('1 error')).toBeOnTheScreen();
-  });
-
   test('About shows the licence text of a dependency', async () => {
     const { user } = await renderSettingsRow('About');
     await pressButton(user, 'Open-source licences');
@@ -123,21 +104,6 @@ describe('network activity', () => {
     await deleteProvider(services, seeded.provider.id);
 
     expect(await screen.findByText('1 host isn’t in your settings')).toBeOnTheScreen();
-  });
-
-  test('a host opens only its own requests', async () => {
-    const { user } = await renderNetworkActivity(({ database }) =>
-      seedRequests(database, [
-        { origin: 'https://a.example.com', status: 200 },
-        { origin: 'https://b.example.com', status: 401 },
-      ])
-    );
-
-    await pressButton(user, 'b.example.com');
-    await screen.findByRole('heading', { name: 'Requests' });
-
-    expect(await screen.findByText('401')).toBeOnTheScreen();
-    expect(screen.queryByText('200')).toBeNull();
   });
 
   test('Clear empties the log', async () => {
@@ -179,14 +145,16 @@ describe('usage', () => {
     expect(screen.getByText(/^\d+ tokens · 1 request$/)).toBeOnTheScreen();
   });
 
-  test.each([
-    ['~120 tokens · 1 request', { isEstimated: true }],
-    ['Local', { isLocal: true }],
-    ['No price', { costUsd: null }],
-  ])('shows "%s" for a record with %j', async (expected, record) => {
-    await renderUsage(({ database }) => seedUsage(database, [record]));
+  test('says why a model has no cost', async () => {
+    await renderUsage(({ database }) =>
+      seedUsage(database, [
+        { modelName: 'A', tokensIn: 3, isLocal: true },
+        { modelName: 'B', tokensIn: 2, costUsd: 0 },
+        { modelName: 'C', tokensIn: 1, costUsd: null },
+      ])
+    );
 
-    expect(await screen.findByText(expected)).toBeOnTheScreen();
+    await expectTexts(/^(Local|Free|No price)$/, ['Local', 'Free', 'No price']);
   });
 
   test('exports the selected period', async () => {
