@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Star from 'lucide-react-native/icons/star';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import {
   Footnote,
@@ -18,6 +19,8 @@ import {
 import type { Model, ModelCapability } from '../../core';
 import { getProviderPreset } from '../../providers';
 import { createStyles } from '../../theme';
+import { hasPrice } from '../../usage';
+import { ModelPrices } from '../usage/ModelPrices';
 import { CapabilityIcons } from './CapabilityIcons';
 import { FavoriteButton } from './FavoriteButton';
 import { formatContextLimit, type ModelSection, type ProviderModel } from './modelList';
@@ -87,6 +90,7 @@ const ModelRow = memo(function ModelRow({
   onSelect,
 }: ModelRowProps) {
   const { t } = useTranslation(['models', 'providers']);
+  const styles = useStyles();
   const contextLimit = capability === 'chat' ? formatContextLimit(model.contextLimit) : null;
   const header = model.isFavorite
     ? { title: t('picker.favorites') }
@@ -101,6 +105,13 @@ const ModelRow = memo(function ModelRow({
       ? t('picker.providerAndContext', { providerName: provider.name, contextLimit })
       : provider.name,
   };
+  const contextCaption = !model.isFavorite && (
+    <Text variant="caption" color="textTertiary">
+      {contextLimit}
+    </Text>
+  );
+  // A row with prices has a second line, so its context limit leaves the first to the name.
+  const isPriced = hasPrice(model);
 
   return (
     <>
@@ -108,24 +119,28 @@ const ModelRow = memo(function ModelRow({
       <ListGroup isFirst={isFirst} isLast={isLast}>
         <ListItem
           title={model.displayName}
+          numberOfLines={2}
           titleAccessory={
             <>
-              {!model.isFavorite && (
-                <Text variant="caption" color="textTertiary">
-                  {contextLimit}
-                </Text>
-              )}
+              {!isPriced && contextCaption}
               {isSelected && (
                 <Icon icon={Check} size={16} color="accent" label={t('picker.selected')} />
               )}
             </>
           }
-          trailing={<CapabilityIcons capabilities={model.caps} except={capability} />}
+          trailing={
+            <View style={styles.trailing}>
+              <CapabilityIcons capabilities={model.caps} except={capability} />
+              {isPriced && contextCaption}
+            </View>
+          }
           control={<FavoriteButton model={model} />}
           selected={isSelected}
           onPress={() => onSelect(model)}
           {...providerProps}
-        />
+        >
+          <ModelPrices model={model} />
+        </ListItem>
       </ListGroup>
     </>
   );
@@ -133,5 +148,6 @@ const ModelRow = memo(function ModelRow({
 
 const useStyles = createStyles(({ spacing }) => ({
   content: { paddingHorizontal: spacing.screenMargin, paddingBottom: spacing.space16 },
+  trailing: { alignItems: 'flex-end', gap: spacing.space4 },
   footer: { marginTop: spacing.space12 },
 }));

@@ -102,6 +102,8 @@ function ModelPicker({ capability, selectedModelId, onSelect, onClose }: ModelPi
       </View>
       {sections.length > 0 ? (
         <ModelPickerList
+          // Other results start at the top.
+          key={deferredSearchText}
           sections={sections}
           capability={capability}
           selectedModelId={selectedModelId}
