@@ -80,9 +80,19 @@ test.each<[string, EditFile, RegExp]>([
   ['an added view', runSql('CREATE VIEW extra AS SELECT 1'), /view extra/],
   ['a missing column', runSql('ALTER TABLE chats DROP COLUMN toolsOn'), /table chats/],
   ['a missing parent row', runSql('DELETE FROM providers'), /missing row of providers/],
+  [
+    'a missing parent row in a table without its foreign key',
+    runSql(
+      `CREATE TABLE copy (id TEXT PRIMARY KEY, parentId TEXT, name TEXT, sortOrder INTEGER,
+         isExpanded INTEGER, updatedAt INTEGER);
+       INSERT INTO copy SELECT id, 'missing', name, 0, 0, 0 FROM folders;
+       DROP TABLE folders;
+       ALTER TABLE copy RENAME TO folders;
+       CREATE INDEX foldersByParent ON folders (parentId)`
+    ),
+    /missing row of folders/,
+  ],
   ['invalid JSON', runSql(`UPDATE messages SET citations = '['`), /messages.citations/],
-  ['JSON of another type', runSql(`UPDATE models SET caps = '7'`), /models.caps/],
-  ['text in a number column', runSql(`UPDATE chats SET updatedAt = 'now'`), /chats.updatedAt/],
   [
     'a path outside the data directory',
     runSql(`UPDATE documents SET path = 'documents/../../a.txt'`),
@@ -94,7 +104,6 @@ test.each<[string, EditFile, RegExp]>([
     runSql(`DELETE FROM messages; UPDATE chats SET id = '..' WHERE title = 'Deposit'`),
     /chats.id/,
   ],
-  ['a negative rowid', runSql('UPDATE providers SET rowid = -1'), /providers.rowid/],
   ['a cycle of messages', runSql('UPDATE messages SET parentId = id'), /own ancestor/],
 ])('refuses %s and changes nothing', async (_description, editFile, expectedDetail) => {
   const { file, target, expectedDump } = await setUpImport();

@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '../database';
 
-/** How an import verifies and merges one table. The columns are read from the schema. */
+/** How an import merges one table. The columns are read from the schema. */
 export interface TableRule {
   name: string;
   /**
@@ -13,71 +13,29 @@ export interface TableRule {
   keyColumn?: string;
   /** A foreign key that deleting its target sets to NULL, and that restoring it sets again. */
   clearableReference?: string;
-  jsonColumns?: Record<string, 'array' | 'object'>;
-  /** SQL conditions that a valid value meets, by column. */
-  checks?: Record<string, string>;
   /** SQL expressions that a replaced row takes in place of `excluded.<column>`, by column. */
   updateExpressions?: Record<string, string>;
 }
 
 /** In the order of merging: each table follows those that its foreign keys refer to. */
 export const tableRules: readonly TableRule[] = [
-  {
-    name: 'providers',
-    strategy: 'newer_wins',
-    jsonColumns: { headers: 'array', lastError: 'object' },
-  },
-  {
-    name: 'models',
-    strategy: 'newer_wins',
-    jsonColumns: {
-      caps: 'array',
-      extraBody: 'object',
-      listedValues: 'object',
-      fieldAdjustments: 'object',
-    },
-  },
-  { name: 'toolServers', strategy: 'newer_wins', jsonColumns: { lastError: 'object' } },
-  { name: 'tools', strategy: 'newer_wins', jsonColumns: { inputSchema: 'object' } },
-  {
-    name: 'characters',
-    strategy: 'newer_wins',
-    jsonColumns: {
-      tags: 'array',
-      altGreetings: 'array',
-      characterBook: 'object',
-      originalCard: 'object',
-    },
-  },
+  { name: 'providers', strategy: 'newer_wins' },
+  { name: 'models', strategy: 'newer_wins' },
+  { name: 'toolServers', strategy: 'newer_wins' },
+  { name: 'tools', strategy: 'newer_wins' },
+  { name: 'characters', strategy: 'newer_wins' },
   { name: 'folders', strategy: 'newer_wins' },
   {
     name: 'chats',
     strategy: 'newer_wins',
     clearableReference: 'characterId',
-    jsonColumns: { overrides: 'object' },
-    // The id is also the name of the directory that is deleted with the chat.
-    checks: { id: `length(id) = 36 AND id NOT GLOB '*[^0-9a-f-]*'` },
     updateExpressions: {
       draftText: `iif(chats.draftText = '', excluded.draftText, chats.draftText)`,
       // `revealMergedMessages` sets the later of both values, whichever row is newer.
       lastMessageAt: 'chats.lastMessageAt',
     },
   },
-  {
-    name: 'messages',
-    strategy: 'newer_wins',
-    jsonColumns: {
-      error: 'object',
-      images: 'array',
-      imageRequest: 'object',
-      toolCalls: 'array',
-      toolRun: 'object',
-      citations: 'array',
-      searchSuggestions: 'array',
-      rejectedParameters: 'array',
-      providerMetadata: 'object',
-    },
-  },
+  { name: 'messages', strategy: 'newer_wins' },
   { name: 'generatedImages', strategy: 'add_missing' },
   { name: 'usageRecords', strategy: 'add_missing' },
   {
@@ -86,11 +44,7 @@ export const tableRules: readonly TableRule[] = [
     keyColumn: 'folderId',
     clearableReference: 'embedModelId',
   },
-  {
-    name: 'documents',
-    strategy: 'with_document',
-    jsonColumns: { emptyPageNumbers: 'array', error: 'object' },
-  },
+  { name: 'documents', strategy: 'with_document' },
   { name: 'documentSections', strategy: 'with_document', keyColumn: 'documentId' },
   { name: 'chunks', strategy: 'with_document', keyColumn: 'documentId' },
 ];

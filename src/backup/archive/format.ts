@@ -28,7 +28,7 @@ export const portableSettingsSchema = appSettingsSchema.omit({
 });
 
 /** The largest timestamp that `Date` accepts. */
-const MAX_TIMESTAMP = 8.64e15;
+export const MAX_TIMESTAMP = 8.64e15;
 
 export const manifestSchema = manifestHeaderSchema.extend({
   createdAt: z.int().min(0).max(MAX_TIMESTAMP),

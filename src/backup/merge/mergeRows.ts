@@ -1,4 +1,5 @@
 import type { SqlExecutor } from '../../database';
+import { verifyForeignKeys } from '../snapshot/verifySnapshot';
 import { tableRules } from '../tableRules';
 import type { TaskOptions } from '../types';
 import { finishDocumentMerge, startDocumentMerge } from './mergeDocuments';
@@ -10,8 +11,7 @@ export async function mergeRows(
   transaction: SqlExecutor,
   { signal, onProgress }: TaskOptions
 ): Promise<number> {
-  // A row's parent can be in a later batch. `verifyRows` has shown that it exists, so the deferred
-  // check cannot fail the commit.
+  // A row's parent can be in a later batch.
   await transaction.execute('PRAGMA defer_foreign_keys = ON');
   await clearAutoApproveOfReplacedServers(transaction);
   const indexStates = await startDocumentMerge(transaction);
@@ -27,6 +27,9 @@ export async function mergeRows(
   await breakFolderCycles(transaction);
   await assertMessagesAcyclic(transaction);
   await revealMergedMessages(transaction);
+  // An altered snapshot can lack its foreign keys. A violation would then fail the commit, after
+  // which the phone's driver leaves the transaction open.
+  await verifyForeignKeys(transaction);
   return changedRowCount;
 }
 

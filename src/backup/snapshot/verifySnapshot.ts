@@ -1,5 +1,7 @@
+import { AppError } from '../../core';
 import { applyMigrations, migrations, type Database, type SqlExecutor } from '../../database';
-import { listColumns, tableRules, type Column, type TableRule } from '../tableRules';
+import { listColumns, tableRules } from '../tableRules';
+import { createColumnCondition } from './columnChecks';
 
 /**
  * Throws unless `snapshot` is intact and has exactly the tables, columns, indexes and triggers of
@@ -30,17 +32,12 @@ export async function verifyStructure(
 
 /** Throws for a row that the app could not read. `snapshot` must have the current schema. */
 export async function verifyRows(snapshot: SqlExecutor): Promise<void> {
-  const violation = await snapshot.selectFirst<{ table: string; parent: string }>(
-    'SELECT * FROM pragma_foreign_key_check LIMIT 1'
-  );
-  if (violation) {
-    throw new Error(`${violation.table} refers to a missing row of ${violation.parent}`);
-  }
-
+  await verifyForeignKeys(snapshot);
   for (const rule of tableRules) {
     const columns = await listColumns(snapshot, rule.name);
     const cases = columns.map(
-      column => `WHEN NOT (${createColumnCheck(rule, column)}) THEN '${column.name}'`
+      column => `WHEN ${column.name} IS NOT NULL
+        AND (${createColumnCondition(rule.name, column)}) IS NOT TRUE THEN '${column.name}'`
     );
     const invalidRow = await snapshot.selectFirst<{ columnName: string }>(
       `SELECT CASE
@@ -50,6 +47,15 @@ export async function verifyRows(snapshot: SqlExecutor): Promise<void> {
     );
     if (invalidRow) throw new Error(`${rule.name}.${invalidRow.columnName} has an invalid value`);
   }
+}
+
+export async function verifyForeignKeys(executor: SqlExecutor): Promise<void> {
+  const violation = await executor.selectFirst<{ table: string; parent: string }>(
+    'SELECT * FROM pragma_foreign_key_check LIMIT 1'
+  );
+  if (!violation) return;
+  const { table, parent } = violation;
+  throw new AppError('archive_invalid', `${table} refers to a missing row of ${parent}`);
 }
 
 /** A table is described by its columns, because its SQL text can depend on the SQLite version. */
@@ -64,12 +70,4 @@ async function describeSchema(executor: SqlExecutor): Promise<Map<string, string
      FROM sqlite_schema AS object`
   );
   return new Map(rows.map(({ label, definition }) => [label, definition]));
-}
-
-/** Returns an SQL condition that is false for an invalid value, and true or NULL otherwise. */
-function createColumnCheck({ jsonColumns, checks }: TableRule, { name, type }: Column): string {
-  const jsonType = jsonColumns?.[name];
-  if (jsonType) return `json_valid(${name}) AND json_type(${name}) = '${jsonType}'`;
-  const storageClasses = type === 'INTEGER' ? `'integer', 'real'` : `'${type.toLowerCase()}'`;
-  return checks?.[name] ?? `typeof(${name}) IN ('null', ${storageClasses})`;
 }
