@@ -73,6 +73,24 @@ test.each(['', 'elevenchars'])(
   }
 );
 
+test('refuses a passphrase that is too long for iOS to decrypt', async () => {
+  const request = { includesKeys: false, passphrase: '密'.repeat(43) };
+
+  await expect(exportBackup(await createTestServices(), request)).rejects.toThrow(
+    'passphrase has more than 128 bytes'
+  );
+});
+
+test('refuses to start without space for both the contents and their archive', async () => {
+  const services = await createTestServices();
+  const { byteCount } = await getExportSummary(services);
+  jest.spyOn(services.fileSystem, 'getFreeByteCount').mockResolvedValue(byteCount * 1.5);
+
+  await expect(exportBackup(services, withoutKeys)).rejects.toMatchObject({
+    code: 'archive_exceeds_free_space',
+  });
+});
+
 test.each([
   ['elevenchars', 'short'],
   ['aaaaaaaaaaaaaaaaaaaa', 'fair'],

@@ -6,6 +6,9 @@ import { countStoredBytes } from './exportSummary';
 import type { BackupDependencies, TaskOptions } from './types';
 import { withStagingDirectory } from './withStagingDirectory';
 
+/** The contents and their archive exist at the same time, and PDFs and images do not compress. */
+const STAGED_COPY_COUNT = 2;
+
 /** Builds one archive of all data and offers it in the share sheet. */
 export async function exportBackup(
   dependencies: BackupDependencies,
@@ -14,7 +17,7 @@ export async function exportBackup(
 ): Promise<'shared' | 'dismissed'> {
   const { archiver, fileSystem, settings, shareSheet } = dependencies;
   const { includesKeys, passphrase } = exportRequestSchema.parse(request);
-  await assertArchiveFits(fileSystem, await countStoredBytes(dependencies));
+  await assertArchiveFits(fileSystem, await countStoredBytes(dependencies), STAGED_COPY_COUNT);
 
   return withStagingDirectory(fileSystem, async stagingDirectory => {
     const directoryPath = `${stagingDirectory}/contents`;

@@ -5,7 +5,11 @@ const MAX_ARCHIVE_GIGABYTES = 4;
 const MAX_ARCHIVE_BYTE_COUNT = MAX_ARCHIVE_GIGABYTES * 1024 ** 3;
 
 /** Rejects with `archive_too_large` or `archive_exceeds_free_space`. */
-export async function assertArchiveFits(fileSystem: FileSystem, byteCount: number): Promise<void> {
+export async function assertArchiveFits(
+  fileSystem: FileSystem,
+  byteCount: number,
+  copyCount = 1
+): Promise<void> {
   if (byteCount > MAX_ARCHIVE_BYTE_COUNT) {
     throw new AppError(
       'archive_too_large',
@@ -13,12 +17,13 @@ export async function assertArchiveFits(fileSystem: FileSystem, byteCount: numbe
       { maxGigabytes: MAX_ARCHIVE_GIGABYTES }
     );
   }
+  const requiredByteCount = byteCount * copyCount;
   const freeByteCount = await fileSystem.getFreeByteCount();
-  if (byteCount > freeByteCount) {
+  if (requiredByteCount > freeByteCount) {
     throw new AppError(
       'archive_exceeds_free_space',
-      `byteCount is ${byteCount}, but freeByteCount is ${freeByteCount}`,
-      { missingMegabytes: Math.ceil((byteCount - freeByteCount) / 1024 ** 2) }
+      `requiredByteCount is ${requiredByteCount}, but freeByteCount is ${freeByteCount}`,
+      { missingMegabytes: Math.ceil((requiredByteCount - freeByteCount) / 1024 ** 2) }
     );
   }
 }

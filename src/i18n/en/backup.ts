@@ -26,6 +26,8 @@ export const backup = {
     short: 'Too short',
     fair: 'Fair',
     strong: 'Strong',
+    long: 'Too long',
+    tooLong: 'Use a shorter passphrase.',
     tooShort: 'Use at least {{min}} characters.',
     match: 'The passphrases match',
     mismatch: 'The passphrases don’t match.',

@@ -28,6 +28,8 @@ export const backup: typeof english = {
     short: '太短',
     fair: '一般',
     strong: '强',
+    long: '太长',
+    tooLong: '请使用短一些的密码。',
     tooShort: '请至少输入 {{min}} 个字符。',
     match: '两次输入的密码一致',
     mismatch: '两次输入的密码不一致。',

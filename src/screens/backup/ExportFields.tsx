@@ -22,7 +22,12 @@ import {
 } from '../../components';
 
 const secretTypes = ['keys', 'headers', 'urls'] as const;
-const strengthTones = { short: 'neutral', fair: 'warning', strong: 'success' } as const;
+const strengthTones = {
+  short: 'neutral',
+  fair: 'warning',
+  strong: 'success',
+  long: 'error',
+} as const;
 
 interface ExportFieldsProps {
   form: UseFormReturn<ExportForm>;
@@ -42,6 +47,10 @@ export function ExportFields({ form, secretCounts, onSubmit }: ExportFieldsProps
   const isEncrypted = includesKeys || hasPassphrase;
   const isRepeated = hasPassphrase && repeatedPassphrase === passphrase;
   const strength = getPassphraseStrength(passphrase);
+  const lengthError =
+    strength === 'long'
+      ? t('passphrase.tooLong')
+      : t('passphrase.tooShort', { min: MIN_PASSPHRASE_LENGTH });
   const secretLabels = secretTypes
     .filter(type => secretCounts[type] > 0)
     .map(type => t(`secrets.${type}`, { count: secretCounts[type] }));
@@ -67,7 +76,7 @@ export function ExportFields({ form, secretCounts, onSubmit }: ExportFieldsProps
           name="passphrase"
           label={t(includesKeys ? 'passphrase.label' : 'passphrase.optionalLabel')}
           secret="passphrase"
-          error={errors.passphrase && t('passphrase.tooShort', { min: MIN_PASSPHRASE_LENGTH })}
+          error={errors.passphrase && lengthError}
           trailing={
             hasPassphrase && (
               <Badge label={t(`passphrase.${strength}`)} tone={strengthTones[strength]} />

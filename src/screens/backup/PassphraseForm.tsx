@@ -24,7 +24,9 @@ export function PassphraseForm({ error, onSubmit }: PassphraseFormProps) {
 
   return (
     <>
-      <Text color="textSecondary">{t('import.encrypted')}</Text>
+      <Text color="textSecondary">
+        {error ? translateError(error).description : t('import.encrypted')}
+      </Text>
       <ListGroup>
         <TextField
           label={t('passphrase.label')}

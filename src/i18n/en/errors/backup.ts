@@ -22,6 +22,7 @@ export const backupErrors: ErrorTexts<BackupErrorCode> = {
   },
   passphrase_wrong: {
     title: 'Wrong passphrase',
-    description: 'Enter the passphrase that you chose for this backup.',
+    description:
+      'Enter the passphrase that you chose for this backup. If it’s still refused, the file may be damaged: copy it to this phone again.',
   },
 };

@@ -19,5 +19,9 @@ export const backupErrors: ErrorTexts<BackupErrorCode> = {
     description:
       '请在这部手机上至少清理 {{missingMegabytes, number}} MB 空间后重试。现有数据未被更改。',
   },
-  passphrase_wrong: { title: '密码错误', description: '请输入导出此备份时设置的密码。' },
+  passphrase_wrong: {
+    title: '密码错误',
+    description:
+      '请输入导出此备份时设置的密码。如果确认密码无误，文件可能已损坏，请重新传到这部手机。',
+  },
 };
