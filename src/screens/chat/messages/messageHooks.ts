@@ -7,7 +7,7 @@ import type { Message } from '../../../core';
 import { useGetCharacterSummaryQuery } from '../../../state/charactersApi';
 import { selectCachedMessages, useGetMessageQuery } from '../../../state/chatApi';
 import { useAppSelector } from '../../../state/hooks';
-import { selectChatActivity } from '../../../state/turnsSlice';
+import { selectChatActivity, selectStreamedText } from '../../../state/turnsSlice';
 import { useUserName } from '../../characters/useUserName';
 import { useMessageList } from '../list/messageListContext';
 
@@ -20,6 +20,14 @@ export function useMessage(messageId: string): Message | null {
       !!message && isUnfinished(message) && selectChatActivity(state, message.chatId) === 'idle'
   );
   return message && isAbandoned ? markInterrupted(message) : message;
+}
+
+/** Like `useMessage`, with the text that has streamed so far. Each delta renders the caller. */
+export function useStreamedMessage(messageId: string): Message | null {
+  const { chatId } = useMessageList();
+  const message = useMessage(messageId);
+  const streamedText = useAppSelector(state => selectStreamedText(state, chatId, messageId));
+  return message && { ...message, ...streamedText };
 }
 
 /** Returns those of the messages that `useMessage` has loaded. */

@@ -1,0 +1,30 @@
+import { useServices } from '../../../state/hooks';
+import { ToolApprovalCard } from '../../tools/ToolApprovalCard';
+import { useDecisionLock, type DecisionLock } from '../../tools/useDecisionLock';
+import { useMessage } from './messageHooks';
+
+/** A card per call of the current round that awaits approval. */
+export function AwaitingCalls({ messageIds, round }: { messageIds: string[]; round: number }) {
+  const lock = useDecisionLock();
+  return messageIds.map(id => <AwaitingCall key={id} messageId={id} round={round} lock={lock} />);
+}
+
+interface AwaitingCallProps {
+  messageId: string;
+  round: number;
+  lock: DecisionLock;
+}
+
+function AwaitingCall({ messageId, round, lock }: AwaitingCallProps) {
+  const { chatTurns } = useServices();
+  const toolRun = useMessage(messageId)?.toolRun;
+  if (!toolRun) return null;
+  return (
+    <ToolApprovalCard
+      run={toolRun}
+      round={round}
+      lock={lock}
+      onDecide={decision => chatTurns.decideToolCall(messageId, decision)}
+    />
+  );
+}
