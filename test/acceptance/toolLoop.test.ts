@@ -116,3 +116,18 @@ test('does not apply Always allow to a server that has moved to another host', a
     expect.objectContaining({ name: 'list_events', autoApprove: false })
   );
 });
+
+test('stores no call of a round whose second call cannot be written', async () => {
+  const { services, providerServer, chatId } = await createChatWithTools({ autoApprove: false });
+  providerServer.queueReply({ toolCalls: [toolCall, toolCall] });
+  await services.database.execute(
+    `CREATE UNIQUE INDEX oneToolMessage ON messages (chatId) WHERE role = 'tool'`
+  );
+
+  await expect(sendText(services, chatId, 'What is on?')).rejects.toThrow('UNIQUE');
+
+  expect((await readActiveBranch(services, chatId)).map(({ role }) => role)).toEqual([
+    'user',
+    'assistant',
+  ]);
+});

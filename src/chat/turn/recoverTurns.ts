@@ -1,5 +1,7 @@
 import type { Message } from '../../core';
 import type { Database } from '../../database';
+import { findDepth, listBranchEntries } from '../branch';
+import { chatTable } from '../chatTable';
 import { messageTable, updateMessage } from '../messageTable';
 import type { ChatTurns } from './chatTurns';
 import { applyToolRun } from './runToolCalls';
@@ -11,9 +13,10 @@ import { resumeToolRound } from './turnActions';
  */
 export async function recoverTurns(database: Database, chatTurns: ChatTurns): Promise<void> {
   const messages = await messageTable.select(database, `WHERE state IN ('pending', 'streaming')`);
-  const awaitingMessages = messages.filter(isAwaitingApproval);
+  const awaitingMessages: Message[] = [];
   for (const message of messages) {
-    if (!isAwaitingApproval(message)) await updateMessage(database, markInterrupted(message));
+    if (await isAwaitingApproval(database, message)) awaitingMessages.push(message);
+    else await updateMessage(database, markInterrupted(message));
   }
   for (const chatId of new Set(awaitingMessages.map(message => message.chatId))) {
     const toolMessages = awaitingMessages.filter(message => message.chatId === chatId);
@@ -24,8 +27,14 @@ export async function recoverTurns(database: Database, chatTurns: ChatTurns): Pr
   }
 }
 
-function isAwaitingApproval(message: Message): boolean {
-  return message.toolRun?.status === 'awaiting_approval';
+/** An approval is obsolete unless its round ends the chat's active branch. */
+async function isAwaitingApproval(database: Database, message: Message): Promise<boolean> {
+  if (message.toolRun?.status !== 'awaiting_approval') return false;
+  const { activeLeafId } = await chatTable.get(database, message.chatId);
+  const depth = await findDepth(database, activeLeafId, message.id);
+  if (depth === null) return false;
+  const laterEntries = await listBranchEntries(database, activeLeafId, depth);
+  return laterEntries.every(({ role }) => role === 'tool');
 }
 
 export function markInterrupted(message: Message): Message {

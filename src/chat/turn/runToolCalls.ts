@@ -8,7 +8,7 @@ import {
 } from '../../tools';
 import { createMessage } from '../messageTable';
 import type { TurnContext } from './turnContext';
-import { addMessage, saveMessage } from './turnMessages';
+import { addMessages, saveMessage } from './turnMessages';
 
 /** A tool message is `pending` while it awaits approval, and `streaming` while its tool runs. */
 export function applyToolRun(message: Message, toolRun: ToolRun): Message {
@@ -37,8 +37,9 @@ export async function addToolMessages(
     const isApproved =
       toolRun.status === 'awaiting_approval' && (await isAutoApproved(turn.database, toolRun));
     const status = isApproved ? 'running' : toolRun.status;
-    toolMessages.push(await addMessage(turn, applyToolRun(message, { ...toolRun, status })));
+    toolMessages.push(applyToolRun(message, { ...toolRun, status }));
   }
+  if (toolMessages.length > 0) await addMessages(turn, toolMessages);
   return toolMessages;
 }
 

@@ -20,9 +20,23 @@ export async function addMessage(
     await appendMessage(transaction, message);
     await writeRelatedRows?.(transaction);
   });
-  turn.emit({ type: 'message_changed', chatId: turn.chatId, message });
-  turn.notifyDataChanged(listChatChanges(turn.chatId));
+  publishAddedMessages(turn, [message]);
   return message;
+}
+
+/** Adds all of `messages`, which have no files, or none of them. */
+export async function addMessages(turn: TurnContext, messages: readonly Message[]): Promise<void> {
+  await turn.database.runTransaction(async transaction => {
+    for (const message of messages) await appendMessage(transaction, message);
+  });
+  publishAddedMessages(turn, messages);
+}
+
+function publishAddedMessages(turn: TurnContext, messages: readonly Message[]): void {
+  for (const message of messages) {
+    turn.emit({ type: 'message_changed', chatId: turn.chatId, message });
+  }
+  turn.notifyDataChanged(listChatChanges(turn.chatId));
 }
 
 export async function saveMessage(turn: TurnContext, changedMessage: Message): Promise<Message> {
