@@ -14,6 +14,7 @@ export { ProgressBar, Spinner } from './feedback/progress';
 export { QueryStatus, QueryView } from './feedback/QueryView';
 export { Skeleton, SkeletonBlock } from './feedback/Skeleton';
 export { SnackbarProvider, useSnackbar } from './feedback/Snackbar';
+export { SnackbarAnchor } from './feedback/SnackbarAnchor';
 export { StatusIndicator } from './feedback/StatusIndicator';
 export { FormTextField } from './fields/FormTextField';
 export { NumberField } from './fields/NumberField';

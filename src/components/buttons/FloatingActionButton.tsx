@@ -2,6 +2,7 @@ import { Button as PaperButton } from 'react-native-paper';
 import { View } from 'react-native';
 
 import { createStyles, LARGE_FONT_SCALE } from '../../theme';
+import { SnackbarAnchor } from '../feedback/SnackbarAnchor';
 import { Icon } from '../primitives/Icon';
 import type { Action } from './Button';
 
@@ -9,19 +10,21 @@ import type { Action } from './Button';
 export function FloatingActionButton({ label, icon, onPress }: Required<Action>) {
   const styles = useStyles();
   return (
-    <View style={styles.container}>
-      <PaperButton
-        mode="contained"
-        icon={() => <Icon icon={icon} size={18} color="onAccent" />}
-        onPress={() => onPress()}
-        maxFontSizeMultiplier={LARGE_FONT_SCALE}
-        style={styles.button}
-        contentStyle={styles.content}
-        labelStyle={styles.label}
-      >
-        {label}
-      </PaperButton>
-    </View>
+    <SnackbarAnchor style={styles.container}>
+      <View style={styles.shadow}>
+        <PaperButton
+          mode="contained"
+          icon={() => <Icon icon={icon} size={18} color="onAccent" />}
+          onPress={() => onPress()}
+          maxFontSizeMultiplier={LARGE_FONT_SCALE}
+          style={styles.button}
+          contentStyle={styles.content}
+          labelStyle={styles.label}
+        >
+          {label}
+        </PaperButton>
+      </View>
+    </SnackbarAnchor>
   );
 }
 
@@ -29,10 +32,10 @@ const useStyles = createStyles(({ fonts, radius, shadows, sizes, spacing, typogr
   container: {
     position: 'absolute',
     right: spacing.screenMargin,
-    bottom: spacing.space12,
-    borderRadius: radius.panel,
-    boxShadow: shadows.floating,
+    bottom: 0,
+    paddingBottom: spacing.space12,
   },
+  shadow: { borderRadius: radius.panel, boxShadow: shadows.floating },
   button: { borderRadius: radius.panel },
   content: { minHeight: sizes.button },
   label: { ...typography.body, ...fonts.semiBold, marginRight: spacing.space16 },

@@ -1,4 +1,12 @@
-import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useMemo,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar as PaperSnackbar } from 'react-native-paper';
@@ -31,6 +39,11 @@ interface SnackbarControls {
 
 const SnackbarContext = createContext<SnackbarControls | null>(null);
 
+/** Sets the distance above the bottom inset at which snackbars appear. `null` is the default. */
+export const SetSnackbarOffsetContext = createContext<Dispatch<
+  SetStateAction<number | null>
+> | null>(null);
+
 export function useSnackbar(): SnackbarControls {
   const controls = useContext(SnackbarContext);
   if (!controls) throw new Error('useSnackbar was called outside SnackbarProvider');
@@ -40,6 +53,7 @@ export function useSnackbar(): SnackbarControls {
 export function SnackbarProvider({ children }: { children: ReactNode }) {
   const translateError = useTranslateError();
   const [current, setCurrent] = useState<{ key: number; message: SnackbarMessage } | null>(null);
+  const [offset, setOffset] = useState<number | null>(null);
 
   const controls = useMemo<SnackbarControls>(() => {
     function showSnackbar(message: SnackbarMessage) {
@@ -54,9 +68,14 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
 
   return (
     <SnackbarContext value={controls}>
-      {children}
+      <SetSnackbarOffsetContext value={setOffset}>{children}</SetSnackbarOffsetContext>
       {current && (
-        <Snackbar key={current.key} {...current.message} onDismiss={() => setCurrent(null)} />
+        <Snackbar
+          key={current.key}
+          {...current.message}
+          offset={offset}
+          onDismiss={() => setCurrent(null)}
+        />
       )}
     </SnackbarContext>
   );
@@ -67,8 +86,9 @@ function Snackbar({
   description,
   tone,
   action,
+  offset,
   onDismiss,
-}: SnackbarMessage & { onDismiss: () => void }) {
+}: SnackbarMessage & { offset: number | null; onDismiss: () => void }) {
   const styles = useStyles();
   useVoiceOverAnnouncement(title);
 
@@ -78,7 +98,7 @@ function Snackbar({
   }
 
   return (
-    <KeyboardStickyView style={styles.container}>
+    <KeyboardStickyView style={[styles.container, offset !== null && { bottom: offset }]}>
       <PaperSnackbar
         visible
         elevation={0}
@@ -114,7 +134,7 @@ function Snackbar({
 }
 
 const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
-  // The offset clears the tab bar, or the footer button of a pushed screen.
+  // The default offset clears the tab bar, or the footer button of a pushed screen.
   container: {
     position: 'absolute',
     left: 0,

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
+import { SnackbarAnchor } from '../../components';
 import { ComposerFrame } from '../../components/composer/ComposerFrame';
 import { useAppDispatch, useAppSelector, useServices } from '../../state/hooks';
 import { selectActiveBatch, selectImagePrompt, setImagePrompt } from '../../state/imagesSlice';
@@ -25,7 +26,7 @@ export function ImageComposer() {
   }
 
   return (
-    <View style={styles.container}>
+    <SnackbarAnchor style={styles.container}>
       <ComposerFrame
         label={t('composer.placeholder')}
         text={prompt}
@@ -37,7 +38,7 @@ export function ImageComposer() {
       >
         <ImageOptionChips />
       </ComposerFrame>
-    </View>
+    </SnackbarAnchor>
   );
 }
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { isDraftEmpty, sendImagePrompt, sendMessage, type ChatDetails } from '../../../chat';
+import { SnackbarAnchor } from '../../../components';
 import { ComposerFrame } from '../../../components/composer/ComposerFrame';
 import { addDraftPhotos, restoreDraft } from '../../../state/draftsSlice';
 import { useAppDispatch, useServices } from '../../../state/hooks';
@@ -88,7 +88,7 @@ export function Composer({ chat, model, provider, onOpenModelPicker }: ComposerP
   };
 
   return (
-    <View style={styles.container}>
+    <SnackbarAnchor style={styles.container}>
       {deniedSource && (
         <PermissionNotice permission={deniedSource} onDismiss={() => setDeniedSource(null)} />
       )}
@@ -104,7 +104,7 @@ export function Composer({ chat, model, provider, onOpenModelPicker }: ComposerP
         isRunning={activity !== 'idle'}
         onStop={() => chatTurns.stopTurn(chat.id)}
       />
-    </View>
+    </SnackbarAnchor>
   );
 }
 
