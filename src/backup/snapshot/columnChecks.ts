@@ -29,15 +29,14 @@ const isTimestamp = createRangeCheck({ min: 0, max: MAX_TIMESTAMP });
 const isStatus = createEnumCheck<ConnectionStatus>({ untested: true, ok: true, error: true });
 const isCapability = createListCheck(modelCapabilities.map(name => JSON.stringify(name)));
 const isProviderType = createListCheck(
-  providerPresets.map(({ kind, runnerType }) => `${kind}/${runnerType ?? ''}`)
+  providerPresets.map(({ kind, runnerType }) => JSON.stringify([kind, runnerType]))
 );
 
 // One invalid value refuses the whole backup, so a check requires only what the app cannot do
 // without, and never a property that an earlier version did not write.
 const checksByTable: Record<string, Record<string, ValueCheck>> = {
   providers: {
-    kind: kind => isProviderType(`concat(${kind}, '/', runnerType)`),
-    runnerType: runnerType => `${runnerType} != ''`,
+    kind: kind => isProviderType(`json_array(${kind}, runnerType)`),
     headers: createArrayCheck(createObjectCheck({ name: isJsonText })),
     status: isStatus,
     lastError: isErrorInfo,
