@@ -7,13 +7,13 @@ import { MAX_TOOL_ROUNDS, type ToolRun } from '../../core';
 import { createStyles } from '../../theme';
 import type { ToolApprovalDecision } from '../../tools';
 import { ToolText } from './ToolText';
-import type { DecisionLock } from './useDecisionLock';
+import type { PressLock } from '../../components/primitives/usePressLock';
 
 interface ToolApprovalCardProps {
   run: ToolRun;
   /** Counts from 1. */
   round: number;
-  lock: DecisionLock;
+  lock: PressLock;
   onDecide: (decision: ToolApprovalDecision) => void;
 }
 
@@ -25,7 +25,7 @@ export function ToolApprovalCard({ run, round, lock, onDecide }: ToolApprovalCar
   const getDecisionProps = (decision: ToolApprovalDecision) => ({
     disabled: lock.isLocked,
     onPress: () => {
-      lock.lockDecisions();
+      lock.lockPresses();
       onDecide(decision);
     },
   });

@@ -1,18 +1,18 @@
 import { useServices } from '../../../state/hooks';
 import { ToolApprovalCard } from '../../tools/ToolApprovalCard';
-import { useDecisionLock, type DecisionLock } from '../../tools/useDecisionLock';
+import { usePressLock, type PressLock } from '../../../components/primitives/usePressLock';
 import { useMessage } from './messageHooks';
 
 /** A card per call of the current round that awaits approval. */
 export function AwaitingCalls({ messageIds, round }: { messageIds: string[]; round: number }) {
-  const lock = useDecisionLock();
+  const lock = usePressLock();
   return messageIds.map(id => <AwaitingCall key={id} messageId={id} round={round} lock={lock} />);
 }
 
 interface AwaitingCallProps {
   messageId: string;
   round: number;
-  lock: DecisionLock;
+  lock: PressLock;
 }
 
 function AwaitingCall({ messageId, round, lock }: AwaitingCallProps) {
