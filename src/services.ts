@@ -1,13 +1,7 @@
-import { finishPendingErase } from './backup';
+import { deleteOrphanedSecrets, finishPendingErase } from './backup';
 import { createChatTurns, deleteUnusedChats, recoverTurns } from './chat';
 import { createEmitter, TEMPORARY_DIRECTORY, type DataChange, type RequestLogEntry } from './core';
-import {
-  DATABASE_FILE_NAME,
-  deleteOrphanedFiles,
-  openDatabase,
-  resumePurges,
-  type Database,
-} from './database';
+import { deleteOrphanedFiles, openDatabase, resumePurges, type Database } from './database';
 import { createHttpClient, type HttpEndpoint } from './http';
 import { resources } from './i18n/resources';
 import { createImageGenerator, createOriginApprovals } from './images';
@@ -27,7 +21,6 @@ export type Services = ReturnType<typeof assembleServices>;
 /** Opens the stored data and cleans up after the previous run. */
 export async function createServices(platform: Platform): Promise<Services> {
   await finishPendingErase(platform);
-  await deleteLeftoverSecrets(platform);
   const settings = await loadSettingsStore(platform.settingsStorage);
   const database = await openDatabase(platform.database);
   const services = assembleServices(platform, database, settings);
@@ -37,6 +30,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     platform.fileSystem.deletePath(TEMPORARY_DIRECTORY),
     platform.fileSystem.clearSystemCaches(),
     deleteOrphanedFiles(services),
+    deleteOrphanedSecrets(database, platform.keystore),
     deleteUnusedChats(database),
     deleteExpiredRequests(database),
     recoverTurns(database, services.chatTurns),
@@ -98,10 +92,4 @@ function assembleServices(platform: Platform, database: Database, settings: Sett
   }
 
   return { ...dependencies, ...tasks, stopAllTasks };
-}
-
-/** The iOS keychain survives an uninstall, so a fresh install can find an earlier one's secrets. */
-async function deleteLeftoverSecrets({ fileSystem, keystore }: Platform): Promise<void> {
-  if (await fileSystem.hasPath(DATABASE_FILE_NAME)) return;
-  for (const alias of await keystore.listAliases()) await keystore.deleteSecret(alias);
 }

@@ -10,4 +10,5 @@ export {
 export { getExportSummary, type ExportSummary } from './exportSummary';
 export { importBackup, type BackupSummary } from './importBackup';
 export type { ImportResult } from './merge/mergeBackup';
+export { deleteOrphanedSecrets } from './secretReferences';
 export type { BackupProgress } from './types';

@@ -1,5 +1,6 @@
 import type { SqlExecutor } from '../database';
 import { getOrigin } from '../http';
+import type { Keystore } from '../platform';
 
 /** A keystore alias in the row of a provider or of a tool server. */
 export interface SecretReference {
@@ -29,6 +30,21 @@ export function listSecretReferences(executor: SqlExecutor): Promise<SecretRefer
      )
      SELECT * FROM secretReferences WHERE alias IS NOT NULL`
   );
+}
+
+/**
+ * Deletes the secrets that no row names. A kill between a keystore write and its row leaves those,
+ * and so does an uninstall on iOS. Call this only at launch: it would delete the new secrets of a
+ * running save or import.
+ */
+export async function deleteOrphanedSecrets(
+  executor: SqlExecutor,
+  keystore: Keystore
+): Promise<void> {
+  const usedAliases = new Set((await listSecretReferences(executor)).map(({ alias }) => alias));
+  for (const alias of await keystore.listAliases()) {
+    if (!usedAliases.has(alias)) await keystore.deleteSecret(alias);
+  }
 }
 
 /**

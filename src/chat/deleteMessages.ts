@@ -21,8 +21,8 @@ export async function deleteMessages(
       await removeFromTree(transaction, message.id);
       await deleteImageFiles(transaction, await listUnsharedFiles(transaction, message));
     }
+    await startPurge(dependencies.database, transaction, 'messageSearch');
   });
-  await startPurge(dependencies.database, 'messageSearch');
 }
 
 /** Deletes one row. When it ended the active branch, the chat shows its parent's newest branch. */

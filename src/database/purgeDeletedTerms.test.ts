@@ -26,8 +26,9 @@ async function waitUntilMerged({ database }: TestServices) {
 
 test('a purge of a large index finishes in the background', async () => {
   const services = await deleteFromLargeIndex();
+  const { database } = services;
 
-  await startPurge(services.database, 'messageSearch');
+  await database.runTransaction(transaction => startPurge(database, transaction, 'messageSearch'));
 
   await waitUntilMerged(services);
   expect(await isInDatabaseFile(services, 'ylophone')).toBe(false);

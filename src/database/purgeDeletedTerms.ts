@@ -18,12 +18,16 @@ export async function purgeDeletedTerms(
 }
 
 /**
- * Merges the index in short steps, between which other statements can run. Resolves after the first
- * step, which finishes a small index.
+ * Merges the index in short steps, between which other statements can run. The first step, which
+ * finishes a small index, shares the deletion's `transaction`, so a kill cannot separate the two.
  */
-export async function startPurge(database: Database, indexName: FullTextIndexName): Promise<void> {
+export async function startPurge(
+  database: Database,
+  transaction: SqlExecutor,
+  indexName: FullTextIndexName
+): Promise<void> {
   // A negative page count starts a merge of all segments, and a positive one continues it.
-  await runMergeStep(database, indexName, -PAGES_PER_STEP);
+  await runMergeStep(transaction, indexName, -PAGES_PER_STEP);
   continueInBackground(database, indexName);
 }
 
@@ -39,18 +43,24 @@ function continueInBackground(database: Database, indexName: FullTextIndexName):
 
 async function finishMerge(database: Database, indexName: FullTextIndexName): Promise<void> {
   let hasMergedPages = true;
-  while (hasMergedPages) hasMergedPages = await runMergeStep(database, indexName, PAGES_PER_STEP);
+  while (hasMergedPages) {
+    hasMergedPages = await database.runTransaction(transaction =>
+      runMergeStep(transaction, indexName, PAGES_PER_STEP)
+    );
+  }
 }
 
 /** Returns whether there was anything to merge. */
-function runMergeStep(database: Database, indexName: FullTextIndexName, pageCount: number) {
-  return database.runTransaction(async transaction => {
-    const countChanges = () => transaction.selectValue<number>('SELECT total_changes()');
-    const initialChangeCount = await countChanges();
-    await transaction.execute(
-      `INSERT INTO ${indexName} (${indexName}, rank) VALUES ('merge', ${pageCount})`
-    );
-    // The command itself counts as one change.
-    return (await countChanges()) - initialChangeCount > 1;
-  });
+async function runMergeStep(
+  transaction: SqlExecutor,
+  indexName: FullTextIndexName,
+  pageCount: number
+) {
+  const countChanges = () => transaction.selectValue<number>('SELECT total_changes()');
+  const initialChangeCount = await countChanges();
+  await transaction.execute(
+    `INSERT INTO ${indexName} (${indexName}, rank) VALUES ('merge', ${pageCount})`
+  );
+  // The command itself counts as one change.
+  return (await countChanges()) - initialChangeCount > 1;
 }

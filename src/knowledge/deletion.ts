@@ -8,7 +8,8 @@ export async function deleteDocument(
   dependencies: KnowledgeDependencies,
   documentId: string
 ): Promise<void> {
-  const document = await documentTable.find(dependencies.database, documentId);
+  const { database, vectorIndexCache } = dependencies;
+  const document = await documentTable.find(database, documentId);
   if (!document) return;
   const { folderId, path } = document;
   await runInterruptingTransaction(dependencies, folderId, async transaction => {
@@ -19,8 +20,9 @@ export async function deleteDocument(
     if (remainingDocuments.every(({ sectionCount }) => sectionCount === null)) {
       await updateKnowledgeBaseRow(transaction, folderId, { dim: null, indexFingerprint: null });
     }
+    if (document.sectionCount !== null) await startPurge(database, transaction, 'chunkSearch');
   });
-  if (document.sectionCount !== null) await purgeDeletedChunks(dependencies);
+  vectorIndexCache.clear();
 }
 
 /** Removes the folders' knowledge bases with their documents, files, cached index and running work. */
@@ -28,17 +30,14 @@ export async function deleteKnowledgeBases(
   dependencies: KnowledgeDependencies,
   folderIds: readonly string[]
 ): Promise<void> {
+  const { database, vectorIndexCache } = dependencies;
   for (const folderId of folderIds) {
     await runInterruptingTransaction(dependencies, folderId, async transaction => {
       const documents = await listDocuments(transaction, folderId);
       await knowledgeBaseTable.delete(transaction, folderId);
       await transaction.deleteAfterCommit(documents.map(document => document.path));
+      if (documents.length > 0) await startPurge(database, transaction, 'chunkSearch');
     });
   }
-  await purgeDeletedChunks(dependencies);
-}
-
-async function purgeDeletedChunks({ database, vectorIndexCache }: KnowledgeDependencies) {
   vectorIndexCache.clear();
-  await startPurge(database, 'chunkSearch');
 }

@@ -122,3 +122,14 @@ test('the chat marks where history was trimmed', async () => {
 
   expect(await screen.findByText('The model can’t see earlier messages')).toBeOnTheScreen();
 });
+
+test('a message that fails to render does not take down its chat', async () => {
+  // React logs the error that the boundary catches.
+  jest.spyOn(console, 'error').mockImplementation();
+  const damagedMessage = { content: 'Damaged', images: 'not an array' as unknown as string[] };
+  await renderChat({ messages: [damagedMessage, 'Intact answer'] });
+
+  expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+  expect(await screen.findByText('Intact answer')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Message')).toBeOnTheScreen();
+});

@@ -16,7 +16,7 @@ export async function seedEveryTable(services: Services) {
   const { chatTurns, database, fileSystem } = services;
   const seededProvider = await seedProvider(services);
   const { chatModel, imageModel } = seededProvider;
-  await seedToolServer(services);
+  const { server: toolServer } = await seedToolServer(services);
   const folderId = await seedKnowledgeBase(services, {
     files: [{ name: 'Lease.txt', contents: 'The deposit is returned within ten days.' }],
   });
@@ -38,5 +38,5 @@ export async function seedEveryTable(services: Services) {
     sendMessage(turn, { text: 'When is the deposit returned?', imagePaths: [photoPath] })
   );
   await seedImage(services, { modelId: imageModel.id });
-  return { ...seededProvider, folderId, characterId, chatId };
+  return { ...seededProvider, toolServer, folderId, characterId, chatId };
 }

@@ -22,7 +22,7 @@ export async function deleteChats(
       parameters
     );
     await transaction.deleteAfterCommit(chatIds.map(getChatDirectory));
+    await startPurge(database, transaction, 'chatSearch');
+    await startPurge(database, transaction, 'messageSearch');
   });
-  await startPurge(database, 'chatSearch');
-  await startPurge(database, 'messageSearch');
 }
