@@ -35,6 +35,8 @@ export const knowledgeSchema = [
     updatedAt INTEGER NOT NULL,
     UNIQUE (folderId, hash)
   )`,
+  `CREATE INDEX unfinishedDocuments ON documents (folderId)
+    WHERE state IN ('queued', 'chunking', 'embedding')`,
   `CREATE TABLE documentSections (
     documentId TEXT NOT NULL REFERENCES documents (id) ON DELETE CASCADE,
     ordinal INTEGER NOT NULL,
