@@ -8,6 +8,7 @@ export const shareSheet: ShareSheet = {
     for (const { path, fileName } of files) await downloadFile(path, fileName);
     return 'shared';
   },
+  saveFile: file => shareSheet.shareFiles([file]),
 };
 
 export const photoLibrary: PhotoLibrary = {

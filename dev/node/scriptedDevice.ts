@@ -108,6 +108,9 @@ export function createDeviceAdapters(
         }
         return 'shared';
       },
+      saveFile(file) {
+        return this.shareFiles([file]);
+      },
     },
     clipboard: {
       getText: () => Promise.resolve(device.clipboardText),

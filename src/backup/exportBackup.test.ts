@@ -1,4 +1,5 @@
 import { exportFile, readArchiveText, withKeys, withoutKeys } from '../../test/support/backups';
+import { relaunchPlatform } from '../../test/support/createTestPlatform';
 import { createTestServices } from '../../test/support/createTestServices';
 import { seedChat } from '../../test/support/seedChat';
 import { seedEveryTable } from '../../test/support/seedEveryTable';
@@ -51,6 +52,14 @@ test('writes every secret with "Include keys"', async () => {
     'SECRET-path',
     'SECRET-auth',
   ]);
+});
+
+test('keeps every kind of secret at the next launch', async () => {
+  const { platform } = await createServicesWithSecrets();
+
+  const { keystore } = await createTestServices(relaunchPlatform(platform));
+
+  expect(await keystore.listAliases()).toHaveLength(5);
 });
 
 test('encrypts every entry of a backup with keys', async () => {

@@ -1,4 +1,5 @@
 import { throwIfCancelled } from '../core';
+import { formatIsoDate } from '../text';
 import { assertArchiveFits } from './archive/limits';
 import { writeContents } from './archive/writeContents';
 import { exportRequestSchema, type ExportRequest } from './exportForm';
@@ -9,7 +10,7 @@ import { withStagingDirectory } from './withStagingDirectory';
 /** The contents and their archive exist at the same time, and PDFs and images do not compress. */
 const STAGED_COPY_COUNT = 2;
 
-/** Builds one archive of all data and offers it in the share sheet. */
+/** Builds one archive of all data and lets the user save it. */
 export async function exportBackup(
   dependencies: BackupDependencies,
   request: ExportRequest,
@@ -35,13 +36,16 @@ export async function exportBackup(
       signal,
       onProgress: fraction => onProgress?.({ step: 'compressing', fraction }),
     });
-    // This frees the space that the share sheet needs for its copy of the archive.
+    // This frees the space that the iOS share sheet needs for its copy of the archive.
     await fileSystem.deletePath(directoryPath);
     throwIfCancelled(signal);
 
-    const outcome = await shareSheet.shareFiles([
-      { path: archivePath, fileName: createFileName(createdAt), mimeType: 'application/zip' },
-    ]);
+    const fileName = createFileName(createdAt);
+    const outcome = await shareSheet.saveFile({
+      path: archivePath,
+      fileName,
+      mimeType: 'application/zip',
+    });
     if (outcome === 'shared') await settings.updateSettings({ lastBackupAt: createdAt });
     return outcome;
   });
@@ -50,8 +54,6 @@ export async function exportBackup(
 /** Returns, for example, `keyfold-backup-2027-01-08-0941.zip`, in local time. */
 function createFileName(timestamp: number): string {
   const date = new Date(timestamp);
-  const padNumber = (value: number) => String(value).padStart(2, '0');
-  const day = [date.getFullYear(), date.getMonth() + 1, date.getDate()].map(padNumber).join('-');
-  const time = [date.getHours(), date.getMinutes()].map(padNumber).join('');
-  return `keyfold-backup-${day}-${time}.zip`;
+  const time = [date.getHours(), date.getMinutes()].map(value => String(value).padStart(2, '0'));
+  return `keyfold-backup-${formatIsoDate(timestamp)}-${time.join('')}.zip`;
 }

@@ -228,3 +228,19 @@ test.each(['extracting', 'merging'])('changes nothing after a kill while %s', as
 
   expect(await dumpInstall(relaunchedTarget)).toEqual(expectedDump);
 });
+
+test('changes nothing after a kill between storing a secret and the commit', async () => {
+  const { file, target, expectedDump } = await setUpImport();
+  const { setSecret } = target.keystore;
+
+  await new Promise<void>(resolve => {
+    jest
+      .spyOn(target.keystore, 'setSecret')
+      .mockImplementationOnce(setSecret)
+      .mockImplementationOnce(() => new Promise(() => resolve()));
+    void importFile(target, file);
+  });
+  const relaunchedTarget = await createTestServices(relaunchPlatform(target.platform));
+
+  expect(await dumpInstall(relaunchedTarget)).toEqual(expectedDump);
+});

@@ -36,6 +36,9 @@ export async function replaceSecrets<Result>(
 /** Rejects with `key_missing`, as happens after importing a backup that has no keys. */
 export async function requireSecret(keystore: Keystore, alias: string): Promise<string> {
   const secret = await keystore.getSecret(alias);
-  if (secret === null) throw new AppError('key_missing', `keystore has no alias ${alias}`);
+  if (secret === null) {
+    // A failed tool call passes this detail to the model, which repeats it to the user.
+    throw new AppError('key_missing', 'the key is not in the keystore: enter it again in Settings');
+  }
   return secret;
 }

@@ -21,11 +21,15 @@ export const documentPicker: DocumentPicker = {
       const documents = await pick({ allowMultiSelection: allowsMultiple });
       return documents.map(toPickedFile);
     } catch (error) {
-      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return [];
+      if (isPickerDismissal(error)) return [];
       throw error;
     }
   },
 };
+
+export function isPickerDismissal(error: unknown): boolean {
+  return isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED;
+}
 
 function toPickedFile(document: DocumentPickerResponse): PickedFile {
   return {

@@ -7,7 +7,7 @@ import type { SharedFile } from '../platform';
 import { fileSystem } from './fileSystem';
 import { shareSheet } from './shareSheet';
 
-const { RNShare } = nativeModules;
+const { RNDocumentPicker, RNShare } = nativeModules;
 
 async function createSharedFile(text: string): Promise<SharedFile> {
   await fileSystem.writeText(`tmp/${text}`, text);
@@ -67,4 +67,39 @@ test('deletes the copies when a file is missing', async () => {
   );
 
   expect(readdirSync(directories.temporary)).toEqual([]);
+});
+
+test('saves a file through the share sheet on iOS', async () => {
+  await shareSheet.saveFile(await createSharedFile('first'));
+
+  expect(RNShare.open).toHaveBeenCalledTimes(1);
+});
+
+describe('saving a file on Android', () => {
+  beforeEach(() => {
+    mockAndroid(36);
+  });
+
+  test('leaves no copy in the cache', async () => {
+    RNDocumentPicker.writeDocuments.mockResolvedValueOnce([{ error: null }]);
+
+    const outcome = await shareSheet.saveFile(await createSharedFile('first'));
+
+    expect(outcome).toBe('shared');
+    expect(readdirSync(directories.temporary)).toEqual([]);
+  });
+
+  test('resolves with "dismissed" when the dialog is closed', async () => {
+    RNDocumentPicker.saveDocument.mockRejectedValueOnce({ code: 'OPERATION_CANCELED' });
+
+    expect(await shareSheet.saveFile(await createSharedFile('first'))).toBe('dismissed');
+  });
+
+  test('rejects when nothing was written', async () => {
+    RNDocumentPicker.writeDocuments.mockResolvedValueOnce([{ error: 'No data was copied' }]);
+
+    await expect(shareSheet.saveFile(await createSharedFile('first'))).rejects.toMatchObject({
+      code: 'storage_failed',
+    });
+  });
 });

@@ -1,13 +1,15 @@
 import { copyFile, mkdir, TemporaryDirectoryPath } from '@dr.pogodin/react-native-fs';
+import { saveDocuments } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
 
 import { createId } from '../core';
 import type { SharedFile, ShareSheet } from '../platform';
 import { getAbsolutePath } from './dataDirectory';
+import { isPickerDismissal } from './documentPicker';
 import { deleteIfPresent } from './fileSystem';
 import { toFileUri } from './fileUri';
-import { runWriteOperation } from './storageErrors';
+import { runWriteOperation, toWriteError } from './storageErrors';
 
 export const shareSheet: ShareSheet = {
   async shareFiles(files) {
@@ -33,7 +35,22 @@ export const shareSheet: ShareSheet = {
       if (!areCopiesInUse) await deleteIfPresent(stagingDirectory);
     }
   },
+  // Android's share sheet has no target for a local file, and reports most shares as dismissed.
+  saveFile: file =>
+    Platform.OS === 'android' ? saveDocument(file) : shareSheet.shareFiles([file]),
 };
+
+async function saveDocument({ path, fileName, mimeType }: SharedFile) {
+  try {
+    const sourceUris = [toFileUri(getAbsolutePath(path))];
+    const [{ error }] = await saveDocuments({ sourceUris, fileName, mimeType });
+    if (error) throw new Error(error);
+    return 'shared';
+  } catch (error) {
+    if (isPickerDismissal(error)) return 'dismissed';
+    throw await toWriteError(error);
+  }
+}
 
 /** Copies `file` into `directory` under its shared name, and returns the URI of the copy. */
 async function stageFile(file: SharedFile, directory: string): Promise<string> {

@@ -26,7 +26,11 @@ export async function runWriteOperation(operation: () => Promise<unknown>): Prom
   try {
     await operation();
   } catch (error) {
-    const code = (await isDiskFullError(error)) ? 'storage_full' : 'storage_failed';
-    throw new AppError(code, getErrorMessage(error));
+    throw await toWriteError(error);
   }
+}
+
+export async function toWriteError(error: unknown): Promise<AppError> {
+  const code = (await isDiskFullError(error)) ? 'storage_full' : 'storage_failed';
+  return new AppError(code, getErrorMessage(error));
 }

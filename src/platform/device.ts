@@ -20,6 +20,8 @@ export interface SharedFile {
 export interface ShareSheet {
   /** Shares copies of `files`, so the caller may delete them once this resolves. */
   shareFiles: (files: SharedFile[]) => Promise<'shared' | 'dismissed'>;
+  /** Lets the user store a copy of `file`. Unlike `shareFiles`, its result is reliable on Android. */
+  saveFile: (file: SharedFile) => Promise<'shared' | 'dismissed'>;
 }
 
 export interface Clipboard {

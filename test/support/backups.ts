@@ -32,8 +32,9 @@ export async function exportToPath(
   archivePath: string
 ) {
   const shareSheet: ShareSheet = {
-    async shareFiles([file]) {
-      await fs.promises.copyFile(services.fileSystem.getAbsolutePath(file!.path), archivePath);
+    ...services.shareSheet,
+    async saveFile(file) {
+      await fs.promises.copyFile(services.fileSystem.getAbsolutePath(file.path), archivePath);
       return 'shared';
     },
   };

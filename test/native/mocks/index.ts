@@ -50,7 +50,12 @@ export const nativeModules = {
     isBase64File: async () => false,
     open: jest.fn(async (_options: { url?: string; urls?: string[] }) => ({ success: true })),
   },
-  RNDocumentPicker: { pick: jest.fn(), keepLocalCopy: jest.fn() },
+  RNDocumentPicker: {
+    pick: jest.fn(),
+    keepLocalCopy: jest.fn(),
+    saveDocument: jest.fn(),
+    writeDocuments: jest.fn(),
+  },
   ImagePicker: { launchImageLibrary: jest.fn(), launchCamera: jest.fn() },
   RNPermissions: { request: jest.fn(async (_permission: string) => 'granted') },
   RNCCameraRoll: { ...eventEmitterMethods, saveToCameraRoll: jest.fn() },
