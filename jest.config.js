@@ -1,10 +1,10 @@
-/** Packages that publish JSX, Flow or ES modules, which Jest cannot load untransformed. */
-const transformedPackages = [
-  'react-native[^/]*',
-  '@react-native[^/]*',
+/** Packages that need React Native's Babel preset: for Flow, or for worklets. */
+const babelPackages = ['react-native[^/]*', '@react-native[^/]*', '@dr.pogodin'];
+
+/** Packages that need only JSX, TypeScript and ES modules converted. esbuild is far faster at that. */
+const esbuildPackages = [
   '@react-navigation',
   '@reduxjs/toolkit',
-  '@dr.pogodin',
   '@exodus/bytes',
   'image-dimensions',
   'immer',
@@ -27,11 +27,13 @@ const transformedPackages = [
 
 const sharedOptions = {
   transform: {
-    // Babel takes a minute for PDF.js. The Hermes smoke tests cover that transform.
-    '/node_modules/unpdf/': '<rootDir>/test/setup/esbuildTransformer.js',
+    [`/node_modules/(${esbuildPackages.join('|')})/.+\\.(m?js|tsx?)$`]:
+      '<rootDir>/test/setup/esbuildTransformer.js',
     '^.+\\.(m?js|tsx?)$': 'babel-jest',
   },
-  transformIgnorePatterns: [`node_modules/(?!(${transformedPackages.join('|')})/)`],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${[...babelPackages, ...esbuildPackages].join('|')})/)`,
+  ],
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
 };
 
@@ -39,7 +41,10 @@ const sharedOptions = {
 const reactNativeTests = ['**/*.test.tsx', '<rootDir>/{src,test}/native/**/*.test.ts'];
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first test of a worker also waits for Babel.
+  testTimeout: 120_000,
+  // The default leaves one core idle, which halves the speed on two cores.
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedOptions,

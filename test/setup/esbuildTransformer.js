@@ -1,7 +1,12 @@
 const { transformSync } = require('esbuild');
 
-/** A Jest transformer that converts an ES module to CommonJS and changes nothing else. */
+/** A Jest transformer that converts a module to CommonJS. */
 module.exports = {
-  process: source =>
-    transformSync(source, { format: 'cjs', supported: { 'dynamic-import': false } }),
+  process: (source, path) =>
+    transformSync(source, {
+      loader: /\.(tsx?)$/.exec(path)?.[1] ?? 'jsx',
+      jsx: 'automatic',
+      format: 'cjs',
+      supported: { 'dynamic-import': false },
+    }),
 };
