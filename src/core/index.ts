@@ -1,4 +1,5 @@
 export * from './appError';
+export * from './arrays';
 export * from './async';
 export * from './backup';
 export * from './character';
@@ -15,3 +16,4 @@ export * from './language';
 export * from './paths';
 export * from './provider';
 export * from './tool';
+export * from './units';

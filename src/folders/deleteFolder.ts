@@ -1,4 +1,5 @@
 import { countChatsByFolder, deleteChats, type ChatTurns } from '../chat';
+import { sumBy } from '../core';
 import type { SqlExecutor } from '../database';
 import { deleteKnowledgeBases, type KnowledgeDependencies } from '../knowledge';
 import { listSubtreeIds } from './folderTable';
@@ -23,7 +24,7 @@ export async function countFolderContents(
   const chatCounts = await countChatsByFolder(executor);
   return {
     subfolderCount: folderIds.length - 1,
-    chatCount: folderIds.reduce((sum, id) => sum + (chatCounts.get(id) ?? 0), 0),
+    chatCount: sumBy(folderIds, id => chatCounts.get(id) ?? 0),
     documentCount: await executor.selectValue(
       `SELECT count(*) FROM documents WHERE folderId IN ${FOLDER_IDS}`,
       [JSON.stringify(folderIds)]

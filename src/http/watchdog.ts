@@ -1,4 +1,4 @@
-import { AppError, createCancellationError } from '../core';
+import { AppError, BYTES_PER_MEGABYTE, createCancellationError } from '../core';
 import type { NetworkStatus } from '../platform';
 import type { HttpRequest } from './types';
 import { classifyHost, getHost } from './url';
@@ -42,7 +42,7 @@ export function startWatchdog(
     recordProgress: byteCount => {
       clearTimeout(timer);
       timer = startTimer(idleTimeoutMs);
-      if (byteCount > MAX_RESPONSE_MEGABYTES * 1024 * 1024) {
+      if (byteCount > MAX_RESPONSE_MEGABYTES * BYTES_PER_MEGABYTE) {
         const values = { host, megabytes: MAX_RESPONSE_MEGABYTES };
         onFailure(new AppError('response_too_large', `byteCount is ${byteCount}`, values));
       }

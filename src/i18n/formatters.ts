@@ -1,6 +1,4 @@
-import type { Language } from '../core';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS, type Language } from '../core';
 
 const unitLabels = {
   en: { seconds: 's', minutes: 'min', yesterday: 'Yesterday' },

@@ -1,5 +1,7 @@
+import { sumBy } from '../core';
+
 export function concatenateBytes(parts: readonly Uint8Array[]): Uint8Array {
-  const result = new Uint8Array(parts.reduce((byteCount, part) => byteCount + part.length, 0));
+  const result = new Uint8Array(sumBy(parts, part => part.length));
   let offset = 0;
   for (const part of parts) {
     result.set(part, offset);

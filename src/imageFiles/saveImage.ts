@@ -1,6 +1,6 @@
 import { toUint8Array } from 'js-base64';
 
-import { AppError, createId, getErrorMessage } from '../core';
+import { AppError, BYTES_PER_MEGABYTE, createId, getErrorMessage } from '../core';
 import type { FileSystem, PickedFile } from '../platform';
 import { getImageExtension, readImageInfo, type ImageInfo } from './imageFormat';
 import { readPickedFile, type FileSizeLimit } from './readPickedFile';
@@ -10,7 +10,7 @@ const MAX_PHOTO_MEGABYTES = 20;
 const FIRST_BASE64_PREFIX_LENGTH = 4096;
 
 const photoSizeLimit: FileSizeLimit = {
-  maxByteCount: MAX_PHOTO_MEGABYTES * 1024 * 1024,
+  maxByteCount: MAX_PHOTO_MEGABYTES * BYTES_PER_MEGABYTE,
   createError: byteCount =>
     new AppError('image_too_large', `byteCount is ${byteCount}`, {
       maxMegabytes: MAX_PHOTO_MEGABYTES,

@@ -1,5 +1,6 @@
 import {
   AppError,
+  BYTES_PER_MEGABYTE,
   createId,
   createTemporaryPath,
   toErrorInfo,
@@ -18,7 +19,7 @@ import { notifyFolderChanged } from './notifyFolderChanged';
 import { documentTable } from './tables';
 
 const MAX_DOCUMENT_MEGABYTES = 20;
-const MAX_DOCUMENT_BYTE_COUNT = MAX_DOCUMENT_MEGABYTES * 1024 * 1024;
+const MAX_DOCUMENT_BYTE_COUNT = MAX_DOCUMENT_MEGABYTES * BYTES_PER_MEGABYTE;
 const MAX_DEFAULT_NAME_LENGTH = 40;
 
 /** A file that did not become a document, such as a duplicate. */

@@ -1,3 +1,4 @@
+import { sumBy } from '../core';
 import type { SqlExecutor } from '../database';
 import type { TimeInterval } from './periods';
 import {
@@ -75,7 +76,7 @@ function decodeRow({
 
 export function sumUsage(entries: readonly UsageTotals[]): UsageTotals {
   const sumValues = (key: Exclude<keyof UsageTotals, 'isEstimated'>) =>
-    entries.reduce((sum, entry) => sum + (entry[key] ?? 0), 0);
+    sumBy(entries, entry => entry[key] ?? 0);
   return {
     requestCount: sumValues('requestCount'),
     tokensIn: sumValues('tokensIn'),

@@ -1,7 +1,7 @@
-import type { RequestLogEntry } from '../core';
+import { DAY_MS, type RequestLogEntry } from '../core';
 import type { SqlExecutor } from '../database';
 
-const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+const RETENTION_MS = 30 * DAY_MS;
 
 // A key check sends an invalid body on purpose, and a tool connection probes for the server's
 // protocol, so for those purposes 400, 405 and 422 are expected responses.

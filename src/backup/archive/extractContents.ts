@@ -1,4 +1,4 @@
-import { AppError, hasErrorCode, throwIfCancelled } from '../../core';
+import { AppError, hasErrorCode, sumBy, throwIfCancelled } from '../../core';
 import type { ArchiveEntry, PickedFile } from '../../platform';
 import type { BackupDependencies, TaskOptions } from '../types';
 import { entryNames } from './format';
@@ -25,7 +25,7 @@ export async function extractContents(
   const entries = await archiver.listEntries(archivePath);
   entries.forEach(assertRelativePath);
   const rootSegments = findRootSegments(entries);
-  const byteCount = entries.reduce((sum, entry) => sum + entry.byteCount, 0);
+  const byteCount = sumBy(entries, entry => entry.byteCount);
   await assertArchiveFits(fileSystem, byteCount);
 
   const isEncrypted = entries.some(entry => entry.isEncrypted);

@@ -1,7 +1,6 @@
-import { AppError } from '../../core';
+import { AppError, BYTES_PER_MEGABYTE } from '../../core';
 import type { FileSizeLimit } from '../../imageFiles';
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 const MAX_FILE_MEGABYTES = 20;
 const MAX_JSON_MEGABYTES = 10;
 

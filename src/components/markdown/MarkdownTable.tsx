@@ -1,6 +1,7 @@
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { sumBy } from '../../core';
 import type { MarkdownNode, TableColumn } from '../../markdown';
 import { createStyles, useTheme } from '../../theme';
 import { useFontScale } from './hooks';
@@ -26,7 +27,7 @@ function useColumnStyles(columns: readonly TableColumn[]) {
 
   return useMemo(() => {
     const getCellWidth = (widthEm: number) => widthEm * em + 2 * CELL_PADDING;
-    const minWidth = columns.reduce((sum, column) => sum + getCellWidth(column.minWidthEm), 0);
+    const minWidth = sumBy(columns, column => getCellWidth(column.minWidthEm));
     return columns.map(({ minWidthEm, preferredWidthEm }) => ({
       width: getCellWidth(minWidth <= availableWidth ? minWidthEm : preferredWidthEm),
       flexGrow: 1 + (preferredWidthEm - minWidthEm) * WRAPPING_FLEX_GROW_PER_EM,
@@ -38,7 +39,7 @@ function useColumnStyles(columns: readonly TableColumn[]) {
 export function MarkdownTable({ node: { columns, rows }, renderNode }: MarkdownTableProps) {
   const styles = useStyles();
   const columnStyles = useColumnStyles(columns);
-  const width = columnStyles.reduce((sum, columnStyle) => sum + columnStyle.width, 0);
+  const width = sumBy(columnStyles, columnStyle => columnStyle.width);
 
   const renderRow = useCallback(
     (row: MarkdownNode) => {

@@ -1,4 +1,4 @@
-import type { KnowledgeBase, KnowledgeDocument } from '../../core';
+import { sumBy, type KnowledgeBase, type KnowledgeDocument } from '../../core';
 import type { SqlExecutor } from '../../database';
 import { listDocuments } from '../documentQueries';
 import type { ChunkMatch } from './chunkMatch';
@@ -48,7 +48,7 @@ function listEvenIndexes(count: number, length: number): number[] {
 }
 
 function describeSample(documents: readonly KnowledgeDocument[], sampleCount: number): string {
-  const totalCount = documents.reduce((sum, { chunkCount }) => sum + (chunkCount ?? 0), 0);
+  const totalCount = sumBy(documents, ({ chunkCount }) => chunkCount ?? 0);
   // This text joins the template, where braces in a name could form the placeholder.
   const names = documents
     .slice(0, MAX_LISTED_NAME_COUNT)

@@ -1,3 +1,4 @@
+import { sumBy } from '../../core';
 import type { SqlExecutor } from '../../database';
 import type { StoredVector } from './searchVectors';
 import type { VectorIndex } from './selectCandidates';
@@ -44,7 +45,7 @@ async function loadIndex(
   dimension: number
 ): Promise<VectorIndex> {
   const wordCount = getSignCodeWordCount(dimension);
-  const rowCount = documents.reduce((sum, document) => sum + document.chunkCount, 0);
+  const rowCount = sumBy(documents, document => document.chunkCount);
   const rowNumbers = new Int32Array(rowCount);
   const signCodes = new Int32Array(rowCount * wordCount);
   let row = 0;

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../../components';
-import type { GeneratedImage } from '../../core';
+import { toggleItem, type GeneratedImage } from '../../core';
 import { countMissingImages, imageSizes, type ActiveBatch } from '../../images';
 import { joinCaption } from '../../text';
 import { createStyles } from '../../theme';
-import { toggleItem } from '../models/toggleItem';
 import { BatchNotice } from './BatchNotice';
 import { ExportActions } from './ExportActions';
 import { ImageGrid } from './ImageGrid';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, SwitchRow } from '../../components';
-import type { KnowledgeBase, KnowledgeDocument } from '../../core';
+import { sumBy, type KnowledgeBase, type KnowledgeDocument } from '../../core';
 import { joinCaption } from '../../text';
 import { useSaveSettings } from './useSaveSettings';
 
@@ -17,10 +17,7 @@ export function EnabledSwitch({ knowledgeBase, readyDocuments }: EnabledSwitchPr
   function getSubtitle() {
     if (!knowledgeBase.enabled) return t('documents.off');
     if (readyDocuments.length === 0) return t('documents.noneReady');
-    const totalChunkCount = readyDocuments.reduce(
-      (sum, { chunkCount }) => sum + (chunkCount ?? 0),
-      0
-    );
+    const totalChunkCount = sumBy(readyDocuments, ({ chunkCount }) => chunkCount ?? 0);
     return joinCaption([
       t('documents.readyCount', { count: readyDocuments.length }),
       t('passageCount', { count: totalChunkCount }),

@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '../../components';
-import type { ModelCapability } from '../../core';
+import { toggleItem, type ModelCapability } from '../../core';
 import { createStyles } from '../../theme';
 import { capabilityIcons } from './CapabilityIcons';
-import { toggleItem } from './toggleItem';
 
 /** Fits the longest label, so a narrow screen or large text gives fewer columns. */
 const MIN_CHIP_WIDTH = 108;

@@ -12,14 +12,13 @@ import {
   SearchField,
   type OverlayProps,
 } from '../../components';
-import type { Model } from '../../core';
+import { toggleItem, type Model } from '../../core';
 import { useAppNavigation } from '../../navigation/routes';
 import { useListModelsQuery, useListProvidersQuery } from '../../state/providersApi';
 import { createStyles } from '../../theme';
 import { capabilityIcons } from './CapabilityIcons';
 import { groupModels, searchModels, type ModelFilter } from './modelList';
 import { ModelPickerList } from './ModelPickerList';
-import { toggleItem } from './toggleItem';
 
 const chatFilters: ModelFilter[] = ['vision', 'tools', 'search', 'local'];
 

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
+import { sumBy } from '../../../core';
 import { useTheme } from '../../../theme';
 
 export interface RowChip {
@@ -27,7 +28,7 @@ function MeasuredRow({ chips }: { chips: RowChip[] }) {
     const widths = chips.map(chip =>
       compactChips.includes(chip) ? sizes.touchTarget : (labelledWidths[chip.key] ?? 0)
     );
-    return widths.reduce((sum, width) => sum + width + spacing.space4, 0);
+    return sumBy(widths, width => width + spacing.space4);
   }
 
   const offChips = chips.filter(chip => !chip.isOn);

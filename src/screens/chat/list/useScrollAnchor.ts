@@ -1,6 +1,8 @@
 import { useEffect, useState, type RefObject } from 'react';
 import type { FlatList } from 'react-native';
 
+import { sumBy } from '../../../core';
+
 /** Rows report their heights over several frames, and the anchor is applied after each report. */
 const ANCHOR_DURATION_MS = 1000;
 
@@ -45,7 +47,7 @@ export function createScrollAnchor(scrollToOffset: (offset: number) => void) {
 
   function getEdgeOffset(messageId: string, edge: RowEdge): number {
     const rowsBelow = rows.slice(0, findRowIndex(messageId) + (edge === 'top' ? 1 : 0));
-    return rowsBelow.reduce((sum, [firstId = '']) => sum + (rowHeights.get(firstId) ?? 0), 0);
+    return sumBy(rowsBelow, ([firstId = '']) => rowHeights.get(firstId) ?? 0);
   }
 
   function applyAnchor() {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '../../../components';
-import type { Message } from '../../../core';
+import { sumBy, type Message } from '../../../core';
 import { useFormatters } from '../../../i18n';
 import { joinCaption } from '../../../text';
 import { useMessageList } from '../list/messageListContext';
@@ -14,7 +14,7 @@ export function UsageLine({ messages }: { messages: Message[] }) {
   if (messages.every(({ tokensOut }) => tokensOut === null)) return null;
 
   function sumField(field: 'tokensIn' | 'tokensOut' | 'costUsd' | 'durationMs') {
-    return messages.reduce((sum, message) => sum + (message[field] ?? 0), 0);
+    return sumBy(messages, message => message[field] ?? 0);
   }
 
   const estimateMark = messages.some(message => message.isUsageEstimated) ? '~' : '';

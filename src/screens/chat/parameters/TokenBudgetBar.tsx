@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { getReplyReserve, getTokenBudget } from '../../../chat';
 import { Text } from '../../../components';
-import type { Model } from '../../../core';
+import { sumBy, type Model } from '../../../core';
 import { useFormatters } from '../../../i18n';
 import { createStyles, useTheme } from '../../../theme';
 import { contextParts, partColors, type ContextTokenCounts } from './contextParts';
@@ -20,7 +20,7 @@ export function TokenBudgetBar({
   const { colors } = useTheme();
   const styles = useStyles();
   const tokenBudget = getTokenBudget(model);
-  const tokenCount = contextParts.reduce((sum, part) => sum + tokenCounts[part], 0);
+  const tokenCount = sumBy(contextParts, part => tokenCounts[part]);
   return (
     <View style={styles.container}>
       <View style={styles.summary}>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip } from '../../../components';
+import { sumBy } from '../../../core';
 import type { SearchResults } from '../../../state/searchApi';
 import { createStyles } from '../../../theme';
 
@@ -22,7 +23,7 @@ export function SearchFilterChips({ results, filter, onChange }: SearchFilterChi
     <View role="radiogroup" aria-label={t('search.filter')} style={styles.chips}>
       {searchFilters.map(option => {
         const pages = option === 'all' ? [results.titles, results.messages] : [results[option]];
-        const resultCount = pages.reduce((sum, page) => sum + page.items.length, 0);
+        const resultCount = sumBy(pages, page => page.items.length);
         const suffix = pages.some(page => page.hasMore) ? '+' : '';
         return (
           <Chip

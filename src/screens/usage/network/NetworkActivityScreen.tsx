@@ -15,6 +15,7 @@ import {
   ScreenScrollView,
   Section,
 } from '../../../components';
+import { sumBy } from '../../../core';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useListContactedHostsQuery, useListRequestsQuery } from '../../../state/usageApi';
 import type { ContactedHost, Period } from '../../../usage';
@@ -76,7 +77,7 @@ function HostOverview() {
   const hosts = query.data;
   if (!hosts) return <QueryStatus query={query} inline />;
 
-  const requestCount = hosts.reduce((sum, host) => sum + host.requestCount, 0);
+  const requestCount = sumBy(hosts, host => host.requestCount);
   return (
     <>
       <HostBanner hosts={hosts} />
