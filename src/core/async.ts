@@ -8,6 +8,18 @@ export function throwIfCancelled(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw createCancellationError();
 }
 
+/** Like `new Promise(executor)`, but rejects with `cancelled` as soon as `signal` aborts. */
+export function createCancellablePromise<Result>(
+  signal: AbortSignal,
+  executor: (resolve: (result: Result) => void, reject: (error: unknown) => void) => void
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    throwIfCancelled(signal);
+    signal.addEventListener('abort', () => reject(createCancellationError()));
+    executor(resolve, reject);
+  });
+}
+
 /** Resolves after `durationMs`, or rejects with `cancelled` as soon as `signal` aborts. */
 export function sleep(durationMs: number, signal?: AbortSignal): Promise<void> {
   return new Promise((resolve, reject) => {

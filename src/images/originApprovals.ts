@@ -1,4 +1,4 @@
-import { AppError, createCancellationError, createEmitter, throwIfCancelled } from '../core';
+import { AppError, createCancellablePromise, createEmitter } from '../core';
 import { getHost } from '../http';
 import type { SettingsStore } from '../settings';
 
@@ -32,9 +32,7 @@ export function createOriginApprovals({ settings }: { settings: SettingsStore })
   }
 
   function waitForDecision(request: OriginRequest, signal: AbortSignal) {
-    return new Promise<OriginDecision>((resolve, reject) => {
-      throwIfCancelled(signal);
-      signal.addEventListener('abort', () => reject(createCancellationError()));
+    return createCancellablePromise<OriginDecision>(signal, resolve => {
       pendingRequests.set(request, resolve);
       emit([...pendingRequests.keys()]);
     }).finally(() => {

@@ -1,4 +1,4 @@
-import { AppError, createCancellationError, createEmitter, throwIfCancelled } from '../../core';
+import { AppError, createCancellablePromise, createEmitter } from '../../core';
 import type { ToolApprovalDecision } from '../../tools';
 import type { TurnContext, TurnDependencies, TurnEvent } from './turnContext';
 
@@ -49,9 +49,7 @@ export function createChatTurns(dependencies: TurnDependencies) {
   }
 
   function waitForDecision(chatId: string, messageId: string, signal: AbortSignal) {
-    return new Promise<ToolApprovalDecision>((resolve, reject) => {
-      throwIfCancelled(signal);
-      signal.addEventListener('abort', () => reject(createCancellationError()));
+    return createCancellablePromise<ToolApprovalDecision>(signal, resolve => {
       pendingDecisions.set(messageId, { chatId, resolve });
       turnEvents.emit({ type: 'approval_requested', chatId, messageId });
     }).finally(() => pendingDecisions.delete(messageId));

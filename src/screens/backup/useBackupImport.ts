@@ -6,7 +6,7 @@ import {
   type BackupSummary,
   type ImportResult,
 } from '../../backup';
-import { createCancellationError, hasErrorCode, toErrorInfo, type ErrorInfo } from '../../core';
+import { createCancellablePromise, hasErrorCode, toErrorInfo, type ErrorInfo } from '../../core';
 import type { PickedFile } from '../../platform';
 import { useServices } from '../../state/hooks';
 import { useCancellation } from './useCancellation';
@@ -27,8 +27,7 @@ export function useBackupImport() {
     const signal = createSignal();
 
     function waitForInput<Input>(createState: (resolve: (input: Input) => void) => ImportState) {
-      return new Promise<Input>((resolve, reject) => {
-        signal.addEventListener('abort', () => reject(createCancellationError()));
+      return createCancellablePromise<Input>(signal, resolve => {
         setState(createState(resolve));
       });
     }

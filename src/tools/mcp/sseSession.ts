@@ -1,4 +1,4 @@
-import { AppError, createCancellationError, createEmitter, throwIfCancelled } from '../../core';
+import { AppError, createCancellablePromise, createEmitter, throwIfCancelled } from '../../core';
 import { isEventStream, postMessage } from './httpMessages';
 import {
   createRequest,
@@ -116,14 +116,12 @@ async function exchangeMessages(
   request: JsonRpcRequest,
   options: RequestOptions
 ) {
-  throwIfCancelled(options.signal);
   let unsubscribe = () => {};
-  const response = new Promise<JsonRpcMessage>((resolve, reject) => {
+  const response = createCancellablePromise<JsonRpcMessage>(options.signal, (resolve, reject) => {
     unsubscribe = stream.messages.subscribe(message => {
       if (isResponseTo(request, message)) resolve(message);
       else reportProgress(request, message, options);
     });
-    options.signal.addEventListener('abort', () => reject(createCancellationError()));
     stream.failure.catch(reject);
     postMessage(endpoint, request).catch(reject);
   });
