@@ -16,6 +16,7 @@ export { Skeleton, SkeletonBlock } from './feedback/Skeleton';
 export { SnackbarProvider, useSnackbar } from './feedback/Snackbar';
 export { SnackbarAnchor } from './feedback/SnackbarAnchor';
 export { StatusIndicator } from './feedback/StatusIndicator';
+export { useExclusiveTask } from './feedback/useExclusiveTask';
 export { FormTextField } from './fields/FormTextField';
 export { NumberField } from './fields/NumberField';
 export { SearchField } from './fields/SearchField';

@@ -22,6 +22,8 @@ export interface TextFieldProps extends TextInputProps {
   /** Masks the value and adds a reveal button. A `key` still shows its last 4 characters. */
   secret?: 'key' | 'passphrase';
   trailing?: ReactNode;
+  /** Makes the return key "Next", which calls this and keeps the keyboard open. */
+  onNext?: () => void;
 }
 
 /** A labelled input, as a row of a `ListGroup`. */
@@ -32,6 +34,7 @@ export function TextField({
   hint,
   secret,
   trailing,
+  onNext,
   style,
   ...inputProps
 }: TextFieldProps) {
@@ -65,6 +68,11 @@ export function TextField({
               secureTextEntry={!!secret && !isRevealed}
               style={[inputProps.multiline ? styles.multilineInput : styles.input, style]}
               mono={!!secret}
+              {...(onNext && {
+                enterKeyHint: 'next',
+                submitBehavior: 'submit',
+                onSubmitEditing: onNext,
+              })}
               {...inputProps}
               {...focusHandlers}
             />

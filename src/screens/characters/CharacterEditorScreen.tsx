@@ -94,9 +94,7 @@ function CharacterEditor({ initialCharacter }: { initialCharacter: Character | n
             placeholder={t('fields.name.placeholder')}
             error={form.isNameMissing ? t('editor.nameRequired') : undefined}
             autoCapitalize="words"
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => form.setFocus('description')}
+            onNext={() => form.setFocus('description')}
           />
           <MacroTextField control={control} name="description" />
           <MacroTextField control={control} name="personality" />

@@ -55,9 +55,7 @@ export function PersonaSheet({ visible, onClose }: OverlayProps) {
           label={t('persona.name')}
           placeholder={t('defaultUserName')}
           autoCapitalize="words"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('userDescription')}
+          onNext={() => setFocus('userDescription')}
         />
         <FormTextField
           control={control}

@@ -29,9 +29,7 @@ export function ProviderFields({ preset, needsNewKey }: ProviderFieldsProps) {
           label={t('editor.name')}
           placeholder={t('editor.namePlaceholder')}
           error={translateFieldError(errors.name)}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('baseUrl')}
+          onNext={() => setFocus('baseUrl')}
         />
         <FormTextField
           control={control}
@@ -42,9 +40,7 @@ export function ProviderFields({ preset, needsNewKey }: ProviderFieldsProps) {
           error={translateFieldError(errors.baseUrl)}
           mono
           inputMode="url"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('apiKey')}
+          onNext={() => setFocus('apiKey')}
         />
         <FormTextField
           control={control}

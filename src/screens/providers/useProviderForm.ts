@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { useSnackbar } from '../../components';
+import { useExclusiveTask } from '../../components';
 import type { Provider } from '../../core';
 import {
   createProviderForm,
@@ -27,10 +27,9 @@ export function useProviderForm(
   initialSavedForm: SavedProviderForm | null
 ) {
   const services = useServices();
-  const { showError } = useSnackbar();
+  const runExclusiveTask = useExclusiveTask();
   const { question, confirmAddress } = useAddressConfirmation();
   const [savedForm, setSavedForm] = useState(initialSavedForm);
-  const isSaving = useRef(false);
   const form = useForm<ProviderForm>({
     defaultValues: initialSavedForm?.values ?? createProviderForm(preset),
     resolver: zodResolver(createProviderFormSchema(preset)),
@@ -53,9 +52,6 @@ export function useProviderForm(
 
   /** Validates, confirms and saves the form, then calls `onSaved`. */
   function submitForm(onSaved: (provider: Provider) => void): void {
-    // A second press would otherwise store a new provider twice.
-    if (isSaving.current) return;
-    isSaving.current = true;
     const submit = form.handleSubmit(async enteredValues => {
       const values = await confirmValues(enteredValues);
       if (!values) return;
@@ -65,9 +61,7 @@ export function useProviderForm(
       form.reset(values);
       onSaved(provider);
     });
-    submit()
-      .catch(showError)
-      .finally(() => (isSaving.current = false));
+    runExclusiveTask(submit);
   }
 
   return { form, providerId: savedForm?.providerId, addressQuestion: question, submitForm };

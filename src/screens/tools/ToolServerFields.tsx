@@ -13,13 +13,6 @@ export function ToolServerFields({ form }: { form: UseFormReturn<ToolServerForm>
   const [authHeaderName, authValue] = useWatch({ control, name: ['authHeaderName', 'authValue'] });
   const { field: enabledField } = useController({ control, name: 'enabled' });
 
-  const getNextKeyProps = (nextField: keyof ToolServerForm) =>
-    ({
-      enterKeyHint: 'next',
-      submitBehavior: 'submit',
-      onSubmitEditing: () => setFocus(nextField),
-    }) as const;
-
   return (
     <ListGroup>
       <FormTextField
@@ -28,7 +21,7 @@ export function ToolServerFields({ form }: { form: UseFormReturn<ToolServerForm>
         label={t('editor.name')}
         placeholder={t('editor.namePlaceholder')}
         error={translateFieldError(errors.name)}
-        {...getNextKeyProps('url')}
+        onNext={() => setFocus('url')}
       />
       <FormTextField
         control={control}
@@ -38,7 +31,7 @@ export function ToolServerFields({ form }: { form: UseFormReturn<ToolServerForm>
         error={translateFieldError(errors.url)}
         mono
         inputMode="url"
-        {...getNextKeyProps('authValue')}
+        onNext={() => setFocus('authValue')}
       />
       <FormTextField
         control={control}

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { useSnackbar } from '../../components';
+import { useExclusiveTask } from '../../components';
 import { useServices } from '../../state/hooks';
 import {
   createToolServer,
@@ -22,10 +22,9 @@ export interface SavedToolServerForm {
 /** The editor's form. A new server has no `serverId` until its first save. */
 export function useToolServerForm(initialSavedForm: SavedToolServerForm | null) {
   const services = useServices();
-  const { showError } = useSnackbar();
+  const runExclusiveTask = useExclusiveTask();
   const { question, confirmAddress } = useAddressConfirmation();
   const [savedForm, setSavedForm] = useState(initialSavedForm);
-  const isSaving = useRef(false);
   const form = useForm<ToolServerForm>({
     defaultValues: initialSavedForm?.values ?? emptyToolServerForm,
     resolver: zodResolver(toolServerFormSchema),
@@ -39,8 +38,6 @@ export function useToolServerForm(initialSavedForm: SavedToolServerForm | null) 
 
   /** Validates, confirms and saves the form, then calls `onSaved`. */
   function submitForm(onSaved: (savedForm: SavedToolServerForm) => void): void {
-    if (isSaving.current) return;
-    isSaving.current = true;
     const submit = form.handleSubmit(async values => {
       const decision = await confirmAddress({
         savedUrl: savedForm?.values.url ?? null,
@@ -55,9 +52,7 @@ export function useToolServerForm(initialSavedForm: SavedToolServerForm | null) 
       form.reset(newSavedForm.values);
       onSaved(newSavedForm);
     });
-    submit()
-      .catch(showError)
-      .finally(() => (isSaving.current = false));
+    runExclusiveTask(submit);
   }
 
   return { form, serverId: savedForm?.serverId, addressQuestion: question, submitForm };

@@ -45,9 +45,7 @@ export function EntryFields({ control, setFocus }: EntryFieldsProps) {
           name="title"
           label={t('entry.title')}
           placeholder={t('entry.optional')}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('keys')}
+          onNext={() => setFocus('keys')}
         />
         <FormTextField
           control={control}
@@ -57,9 +55,7 @@ export function EntryFields({ control, setFocus }: EntryFieldsProps) {
           error={errors.keys && t('entry.keysRequired')}
           hint={getPatternWarning(keys)}
           autoCapitalize="none"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('content')}
+          onNext={() => setFocus('content')}
         />
         <FormTextField
           control={control}
