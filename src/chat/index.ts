@@ -27,7 +27,13 @@ export { createChat, deleteUnusedChats, type NewChat } from './createChat';
 export { deleteGeneratedImage } from './deleteGeneratedImage';
 export { deleteMessages } from './deleteMessages';
 export { isDraftEmpty, pickPhotos, type MessageDraft } from './messageDraft';
-export { createMessage, isUnfinished, listMessages, messageTable } from './messageTable';
+export {
+  createMessage,
+  isUnfinished,
+  listMessages,
+  listUnfinishedMessages,
+  messageTable,
+} from './messageTable';
 export { createChatTurns, type ChatTurns } from './turn/chatTurns';
 export { markInterrupted, recoverTurns } from './turn/recoverTurns';
 export {

@@ -111,6 +111,10 @@ export async function updateMessage(executor: SqlExecutor, message: Message): Pr
   await messageTable.update(executor, id, changes);
 }
 
+export function listUnfinishedMessages(executor: SqlExecutor): Promise<Message[]> {
+  return messageTable.select(executor, `WHERE state IN ('pending', 'streaming')`);
+}
+
 export function listMessages(
   executor: SqlExecutor,
   messageIds: readonly string[]

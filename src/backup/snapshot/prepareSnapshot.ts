@@ -1,4 +1,4 @@
-import { markInterrupted, messageTable } from '../../chat';
+import { listUnfinishedMessages, markInterrupted, messageTable } from '../../chat';
 import { createId } from '../../core';
 import { createDatabase, openDatabase, type SqlExecutor } from '../../database';
 import { getHost } from '../../http';
@@ -67,7 +67,7 @@ async function replaceAliases(snapshot: SqlExecutor): Promise<void> {
 
 /** Otherwise the next launch would resume a tool call that awaited approval on another install. */
 async function interruptUnfinishedMessages(snapshot: SqlExecutor): Promise<void> {
-  const messages = await messageTable.select(snapshot, `WHERE state IN ('pending', 'streaming')`);
+  const messages = await listUnfinishedMessages(snapshot);
   for (const message of messages) {
     await messageTable.update(snapshot, message.id, markInterrupted(message));
   }

@@ -2,7 +2,7 @@ import type { Message } from '../../core';
 import type { Database } from '../../database';
 import { findDepth, listBranchEntries } from '../branch';
 import { chatTable } from '../chatTable';
-import { messageTable, updateMessage } from '../messageTable';
+import { listUnfinishedMessages, updateMessage } from '../messageTable';
 import type { ChatTurns } from './chatTurns';
 import { applyToolRun } from './runToolCalls';
 import { resumeToolRound } from './turnActions';
@@ -12,7 +12,7 @@ import { resumeToolRound } from './turnActions';
  * call becomes interrupted. A call that awaited approval asks again. Makes no request.
  */
 export async function recoverTurns(database: Database, chatTurns: ChatTurns): Promise<void> {
-  const messages = await messageTable.select(database, `WHERE state IN ('pending', 'streaming')`);
+  const messages = await listUnfinishedMessages(database);
   const awaitingMessages: Message[] = [];
   for (const message of messages) {
     if (await isAwaitingApproval(database, message)) awaitingMessages.push(message);

@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { BottomSheet, Chip, Footnote, Icon, ListGroup, RadioRow } from '../../components';
+import { ChipRow, type RowChip } from '../../components/composer/ChipRow';
 import type { ImageShape } from '../../core';
 import { imageSizes, MAX_IMAGE_COUNT } from '../../images';
 import type { ImageOptions } from '../../state/imagesSlice';
-import { ChipRow, type RowChip } from '../chat/composer/ChipRow';
 import { ModelPickerSheet } from '../models/ModelPickerSheet';
 import { useImageOptions } from './useImageOptions';
 

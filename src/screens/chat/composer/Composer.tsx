@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isDraftEmpty, sendImagePrompt, sendMessage, type ChatDetails } from '../../../chat';
 import { SnackbarAnchor } from '../../../components';
+import { ChipRow } from '../../../components/composer/ChipRow';
 import { ComposerFrame } from '../../../components/composer/ComposerFrame';
 import { addDraftPhotos, restoreDraft } from '../../../state/draftsSlice';
 import { useAppDispatch, useServices } from '../../../state/hooks';
@@ -12,7 +13,6 @@ import { useImageOptions } from '../../images/useImageOptions';
 import { useChatActivity, useStartTurn } from '../turnHooks';
 import { AttachButton, type PhotoSource } from './AttachButton';
 import { AttachmentStrip } from './AttachmentStrip';
-import { ChipRow } from './ChipRow';
 import { ComposerChips } from './ComposerChips';
 import { ModelMissingNotice, NoVisionNotice, PermissionNotice } from './notices';
 import { useDraft, useDraftPersistence } from './useDraft';

@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, useSnackbar } from '../../../components';
+import { ChipRow, type RowChip } from '../../../components/composer/ChipRow';
 import type { Chat, Model, Provider } from '../../../core';
 import { useAppNavigation } from '../../../navigation/routes';
 import { canCombineSearchWithTools } from '../../../providers';
@@ -11,7 +12,6 @@ import { useGetRetrievalStatusQuery } from '../../../state/knowledgeApi';
 import { DocumentsChip } from '../../knowledge/DocumentsChip';
 import { useChangeChat } from '../useChangeChat';
 import { useToolServerNames } from '../useToolServerNames';
-import { ChipRow, type RowChip } from './ChipRow';
 
 interface ComposerChipsProps {
   chat: Chat;

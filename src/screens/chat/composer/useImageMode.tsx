@@ -3,10 +3,10 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../../components';
+import type { RowChip } from '../../../components/composer/ChipRow';
 import { changeDraft, selectDraftChanges } from '../../../state/draftsSlice';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { useImageOptions } from '../../images/useImageOptions';
-import type { RowChip } from './ChipRow';
 
 /** `modeChips` holds the chip that switches the mode. It is empty when no model generates images. */
 export function useImageMode(chatId: string) {

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { sumBy } from '../../../core';
-import { useTheme } from '../../../theme';
+import { sumBy } from '../../core';
+import { useTheme } from '../../theme';
 
 export interface RowChip {
   key: string;
