@@ -7,23 +7,19 @@ import type { ChatProvider, ChatRequest, ChatStreamEvent } from '../src/provider
 const EMBEDDING_DIMENSION = 256;
 
 export interface FakeChatProvider extends ChatProvider {
-  chatRequests: ChatRequest[];
   /** Scripts the next reply. An `AppError` among `steps` rejects the call at that point. */
   queueReply: (...steps: (ChatStreamEvent | AppError)[]) => void;
 }
 
 /** An in-memory `ChatProvider`, for tests that need exact events and no HTTP. */
 export function createFakeChatProvider(): FakeChatProvider {
-  const chatRequests: ChatRequest[] = [];
   const replies: (ChatStreamEvent | AppError)[][] = [];
 
   return {
-    chatRequests,
     queueReply: (...steps) => void replies.push(steps),
     listModels: async () => [...fakeModels],
 
     async streamChat(request, { signal, onEvent }) {
-      chatRequests.push(request);
       for (const step of replies.shift() ?? createEchoEvents(request)) {
         throwIfCancelled(signal);
         if (step instanceof AppError) throw step;

@@ -1,4 +1,2 @@
-export { FAKE_PROVIDER_KEY, fakeModels } from './models';
-export type { HeldReply } from './script';
+export { fakeModels } from './models';
 export { startFakeProvider, type FakeProvider } from './startFakeProvider';
-export type { FakeReply, RecordedRequest } from './types';

@@ -15,7 +15,7 @@ export interface ScriptedError {
 }
 
 /** Each action first waits until the request has arrived and the reply's text has been sent. */
-export interface HeldReply {
+interface HeldReply {
   sendContent: (text: string) => Promise<void>;
   release: () => Promise<void>;
   cut: () => Promise<void>;

@@ -16,7 +16,7 @@ export interface ScriptedFile {
 }
 
 /** Also a `ScriptedFile`, so that an exported file can be picked again. */
-export interface SharedFileCopy {
+interface SharedFileCopy {
   name: string;
   mimeType: string;
   contents: Buffer;

@@ -1,10 +1,4 @@
-export {
-  activateBranch,
-  countBranchMessages,
-  findNewestLeafId,
-  listBranchMessages,
-  type BranchEntry,
-} from './branch';
+export { activateBranch, findNewestLeafId, listBranchMessages, type BranchEntry } from './branch';
 export {
   getBranchPage,
   type BranchPage,
@@ -13,7 +7,7 @@ export {
 } from './branchPage';
 export { getChatDetails, type ChatDetails } from './chatDetails';
 export { getOverridesForModel } from './chatOverrides';
-export { chatTable, getChatDirectory, updateChat } from './chatTable';
+export { chatTable, updateChat } from './chatTable';
 export { deriveTitle } from './chatTitle';
 export { countContextTokens, type Context, type RetrievedChunks } from './context/buildContext';
 export { joinSections, type ContextMessage } from './context/contextMessage';

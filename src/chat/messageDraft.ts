@@ -2,7 +2,7 @@ import { AppError, TEMPORARY_DIRECTORY } from '../core';
 import { importPhoto } from '../imageFiles';
 import type { FileSystem, ImagePicker, ImagePickerOptions } from '../platform';
 
-export const MAX_IMAGES_PER_MESSAGE = 8;
+const MAX_IMAGES_PER_MESSAGE = 8;
 const MAX_IMAGE_DIMENSION = 2048;
 
 export interface MessageDraft {

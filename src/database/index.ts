@@ -2,7 +2,7 @@ export { applyMigrations } from './applyMigrations';
 export { createDatabase, type Database, type SqlExecutor } from './database';
 export { migrations, SCHEMA_VERSION } from './migrations';
 export { DATABASE_FILE_NAME, openDatabase } from './openDatabase';
-export { createPlaceholders, defineTable, type Table } from './table';
+export { createPlaceholders, defineTable } from './table';
 export {
   deleteOrphanedFiles,
   runFileTransaction,

@@ -3,7 +3,7 @@ import type { SqlRow, SqlValue } from '../platform';
 import type { SqlExecutor } from './database';
 
 /** How a property is stored: unchanged, as 0 or 1, or as JSON text. */
-export type ColumnEncoding = 'plain' | 'boolean' | 'json';
+type ColumnEncoding = 'plain' | 'boolean' | 'json';
 
 export interface TableDefinition<Entity> {
   name: string;

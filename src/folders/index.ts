@@ -1,10 +1,4 @@
-export {
-  loadChatTree,
-  UNFILED_LIST_ID,
-  type ChatTree,
-  type ChatTreeRow,
-  type PageCounts,
-} from './chatTree';
+export { loadChatTree, UNFILED_LIST_ID, type ChatTreeRow, type PageCounts } from './chatTree';
 export {
   countFolderContents,
   deleteFolder,

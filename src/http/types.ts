@@ -19,8 +19,6 @@ export interface HttpRequest {
   signal?: AbortSignal;
   /** Defaults to 300 s, because a local runner may have to load a model first. */
   firstByteTimeoutMs?: number;
-  /** Defaults to 120 s. Any data restarts it, including a keep-alive comment. */
-  idleTimeoutMs?: number;
 }
 
 /** An error that a listener throws aborts the request and becomes its rejection. */
@@ -36,7 +34,7 @@ export interface TextResponse extends ResponseHead {
   text: string;
 }
 
-export interface BinaryResponse extends ResponseHead {
+interface BinaryResponse extends ResponseHead {
   bytes: Uint8Array;
 }
 

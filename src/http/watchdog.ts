@@ -4,6 +4,7 @@ import type { HttpRequest } from './types';
 import { classifyHost, getHost } from './url';
 
 const FIRST_BYTE_TIMEOUT_MS = 300_000;
+/** Any data restarts it, including a keep-alive comment. */
 const IDLE_TIMEOUT_MS = 120_000;
 const MAX_RESPONSE_MEGABYTES = 64;
 
@@ -19,7 +20,7 @@ export function startWatchdog(
   networkStatus: NetworkStatus,
   onFailure: (error: AppError) => void
 ): Watchdog {
-  const { firstByteTimeoutMs = FIRST_BYTE_TIMEOUT_MS, idleTimeoutMs = IDLE_TIMEOUT_MS } = request;
+  const { firstByteTimeoutMs = FIRST_BYTE_TIMEOUT_MS } = request;
   const host = getHost(request.url);
 
   function startTimer(timeoutMs: number) {
@@ -41,7 +42,7 @@ export function startWatchdog(
   return {
     recordProgress: byteCount => {
       clearTimeout(timer);
-      timer = startTimer(idleTimeoutMs);
+      timer = startTimer(IDLE_TIMEOUT_MS);
       if (byteCount > MAX_RESPONSE_MEGABYTES * BYTES_PER_MEGABYTE) {
         const values = { host, megabytes: MAX_RESPONSE_MEGABYTES };
         onFailure(new AppError('response_too_large', `byteCount is ${byteCount}`, values));

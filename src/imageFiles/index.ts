@@ -1,6 +1,6 @@
 export { concatenateBytes } from './bytes';
 export { convertJpegToPng } from './convertJpegToPng';
-export { getImageMimeType, readImageInfo, type ImageInfo } from './imageFormat';
+export { getImageMimeType, readImageInfo } from './imageFormat';
 export {
   createPngChunk,
   encodePng,

@@ -5,7 +5,7 @@ import { findIndexMismatch, type IndexMismatch } from './indexFingerprint';
 import { getKnowledgeBase } from './knowledgeSettings';
 import { IS_UNFINISHED } from './tables';
 
-export type RebuildReason = IndexMismatch | 'rebuild_interrupted';
+type RebuildReason = IndexMismatch | 'rebuild_interrupted';
 
 export interface KnowledgeOverview {
   knowledgeBase: KnowledgeBase;

@@ -21,7 +21,7 @@ export interface CallOptions {
   signal?: AbortSignal;
 }
 
-export interface StreamOptions extends CallOptions {
+interface StreamOptions extends CallOptions {
   onEvent: (event: ChatStreamEvent) => void;
 }
 
@@ -57,7 +57,7 @@ export interface UserMessage {
   images: RequestImage[];
 }
 
-export interface RequestImage {
+interface RequestImage {
   mimeType: string;
   base64: string;
 }
@@ -71,7 +71,7 @@ export interface AssistantMessage {
   providerMetadata: JsonObject | null;
 }
 
-export interface ToolResultMessage {
+interface ToolResultMessage {
   role: 'tool';
   toolCallId: string;
   content: string;
@@ -99,7 +99,7 @@ export type ChatStreamEvent =
   | { type: 'parameter_rejected'; parameter: string }
   | { type: 'finish'; finishReason: FinishReason; providerMetadata: JsonObject | null };
 
-export interface SearchResults {
+interface SearchResults {
   citations: WebCitation[];
   markers: CitationMarker[];
   suggestions: SearchSuggestion[];

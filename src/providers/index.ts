@@ -35,10 +35,5 @@ export {
   listProviders,
   type ProviderSummary,
 } from './storage/providerRows';
-export {
-  deleteProvider,
-  loadProviderForm,
-  saveProvider,
-  type ProviderTarget,
-} from './storage/providerStorage';
+export { deleteProvider, loadProviderForm, saveProvider } from './storage/providerStorage';
 export { testProvider, type ProviderTestResult } from './testProvider';

@@ -1,7 +1,7 @@
 import { modelCapabilities, type ModelCapability } from '../core';
 import type { RemoteModel } from './chatProvider';
 
-export const DEFAULT_CONTEXT_LIMIT = 32_768;
+const DEFAULT_CONTEXT_LIMIT = 32_768;
 
 const EMBEDDING_ID = /embed|minilm|mpnet|\b(bge|gte|e5)\b/i;
 const IMAGE_ID = /image|banana|dall-e|flux|stable-diffusion|sdxl|kolors|cogview/i;

@@ -41,7 +41,7 @@ export interface ToolConnectionsDependencies extends ClientPoolDependencies {
   notifyDataChanged: NotifyDataChanged;
 }
 
-export interface ToolCallOutcome {
+interface ToolCallOutcome {
   run: ToolRun;
   /** Temporary files, to which the image items of `run` refer by index. */
   imagePaths: string[];

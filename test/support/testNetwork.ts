@@ -4,7 +4,7 @@ import { createXhrTransport } from '../../src/http';
 import type { HttpTransport, TransportRequest } from '../../src/platform';
 import { createLoopbackOrigins, type LoopbackOrigins } from './loopbackOrigins';
 
-export type RecordedRequest = Pick<TransportRequest, 'url' | 'method' | 'headers' | 'body'>;
+type RecordedRequest = Pick<TransportRequest, 'url' | 'method' | 'headers' | 'body'>;
 
 export interface TestNetwork
   extends Pick<NetworkSwitch, 'setOffline' | 'networkStatus'>, Pick<LoopbackOrigins, 'mapOrigin'> {

@@ -6,7 +6,7 @@ import { listOfferedTools, type OfferedTool } from '../../tools';
 import { getOverridesForModel } from '../chatOverrides';
 import { chatTable } from '../chatTable';
 
-export interface Persona {
+interface Persona {
   userName: string;
   userDescription: string;
 }

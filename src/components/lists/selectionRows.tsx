@@ -63,7 +63,6 @@ export function SwitchRow({
 interface RadioRowProps extends RowContentProps {
   selected: boolean;
   onPress: () => void;
-  disabled?: boolean;
 }
 
 export function RadioRow({ selected, onPress, ...itemProps }: RadioRowProps) {

@@ -1,7 +1,7 @@
 import type { JsonObject, ToolCall } from '../../core';
 import type { ToolCallDelta } from './chunkSchema';
 
-export interface CollectedToolCall extends ToolCall {
+interface CollectedToolCall extends ToolCall {
   /** Holds a signature that must be sent back with the call. */
   extraContent: JsonObject | null;
 }

@@ -21,7 +21,7 @@ const TEST_TIMEOUT_MS = 30_000;
 
 export type StreamFormat = 'event_stream' | 'ndjson';
 
-export interface ProviderRequest {
+interface ProviderRequest {
   path: string;
   purpose: RequestPurpose;
   /** A request with a body is a POST, and one without is a GET. */

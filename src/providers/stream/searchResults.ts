@@ -11,7 +11,7 @@ export interface WebSource {
   endOffsets: number[];
 }
 
-export type OffsetUnit = 'utf8_byte' | 'code_point';
+type OffsetUnit = 'utf8_byte' | 'code_point';
 
 interface SearchReport {
   content: string;

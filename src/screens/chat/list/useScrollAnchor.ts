@@ -35,7 +35,7 @@ export function useScrollAnchor(
  * An inverted list grows upwards, so a row that changes height moves everything above its bottom
  * edge. This keeps one edge of one row where it is on screen by scrolling the same distance.
  */
-export function createScrollAnchor(scrollToOffset: (offset: number) => void) {
+function createScrollAnchor(scrollToOffset: (offset: number) => void) {
   const rowHeights = new Map<string, number>();
   let rows: Rows = [];
   let scrollOffset = 0;
