@@ -20,18 +20,18 @@ const launches = new WeakMap<Platform, Promise<LaunchState>>();
 export function useLaunch(platform: Platform) {
   const [state, setState] = useState<LaunchState>({});
 
-  const launch = useCallback(() => {
+  const startLaunch = useCallback(() => {
     const pendingLaunch = launches.get(platform) ?? launchApp(platform);
     launches.set(platform, pendingLaunch);
     void pendingLaunch.then(setState);
   }, [platform]);
-  useEffect(launch, [launch]);
+  useEffect(startLaunch, [startLaunch]);
 
   const relaunch = useCallback(() => {
     launches.delete(platform);
     setState({});
-    launch();
-  }, [platform, launch]);
+    startLaunch();
+  }, [platform, startLaunch]);
 
   return { ...state, relaunch };
 }

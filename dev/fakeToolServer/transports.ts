@@ -13,7 +13,7 @@ const SERVER_INFO = { name: 'fake-tool-server', version: '1.0.0' };
 interface TransportHandler {
   path: string;
   handleRequest: (request: IncomingMessage, response: ServerResponse) => Promise<unknown>;
-  /** Forgets every session, as a restart does. */
+  /** Discards every session, as a restart does. */
   expireSessions: () => void;
 }
 

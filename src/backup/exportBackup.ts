@@ -40,7 +40,7 @@ export async function exportBackup(
     await fileSystem.deletePath(directoryPath);
     throwIfCancelled(signal);
 
-    const fileName = createFileName(createdAt);
+    const fileName = createBackupFileName(createdAt);
     const outcome = await shareSheet.saveFile({
       path: archivePath,
       fileName,
@@ -52,7 +52,7 @@ export async function exportBackup(
 }
 
 /** Returns, for example, `keyfold-backup-2027-01-08-0941.zip`, in local time. */
-function createFileName(timestamp: number): string {
+function createBackupFileName(timestamp: number): string {
   const date = new Date(timestamp);
   const time = [date.getHours(), date.getMinutes()].map(value => String(value).padStart(2, '0'));
   return `keyfold-backup-${formatIsoDate(timestamp)}-${time.join('')}.zip`;

@@ -67,7 +67,7 @@ export interface KnowledgeDocument {
   updatedAt: number;
 }
 
-/** A piece of a document's extracted text: one page of a PDF, or one part of a text file. */
+/** A section of a document's extracted text: one page of a PDF, or one part of a text file. */
 export interface DocumentSection {
   pageNumber: number | null;
   text: string;

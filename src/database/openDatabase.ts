@@ -6,7 +6,7 @@ import { migrations } from './migrations';
 
 export const DATABASE_FILE_NAME = 'keyfold.db';
 
-// SQLite forgets these settings when a connection closes.
+// These settings apply per connection and are not stored in the file.
 const connectionPragmas = [
   'PRAGMA foreign_keys = ON',
   'PRAGMA secure_delete = ON',

@@ -9,7 +9,7 @@ import {
 } from '../core';
 import { runFileTransaction, type SqlExecutor } from '../database';
 import type { PickedFile } from '../platform';
-import { findPieceEnd } from './chunking/textBoundaries';
+import { findSegmentEnd } from './chunking/textBoundaries';
 import { DEFAULT_ENCODING } from './extraction/encodingSamples';
 import { getMimeType, PDF_MIME, PLAIN_TEXT_MIME } from './extraction/mimeTypes';
 import { openSourceFile, readSlice } from './extraction/sourceFile';
@@ -59,7 +59,7 @@ export function addPastedText(
   { name, text }: PastedText
 ): Promise<void> {
   const [firstLine = ''] = text.trim().split('\n', 1);
-  const defaultName = firstLine.slice(0, findPieceEnd(firstLine, 0, MAX_DEFAULT_NAME_LENGTH));
+  const defaultName = firstLine.slice(0, findSegmentEnd(firstLine, 0, MAX_DEFAULT_NAME_LENGTH));
   const file: PickedFile = {
     name: name.trim() || defaultName.trim(),
     byteCount: null,

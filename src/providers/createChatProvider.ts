@@ -26,7 +26,7 @@ export interface ChatProviderOptions {
 export function createChatProvider(options: ChatProviderOptions): ChatProvider {
   const { adapter, httpClient, baseUrl, getAdjustmentStore, onCallFinished } = options;
 
-  /** Every error leaves through here, where it loses its secrets and gains the host. */
+  /** Redacts the secrets from every error of this provider, and adds the host. */
   async function runCall<Result>(
     { signal }: CallOptions,
     call: (client: ProviderClient) => Promise<Result>

@@ -252,11 +252,11 @@ describe('calling', () => {
   });
 
   test('times out after 60 s', async () => {
-    const hangingTool = createTool(
+    const unresponsiveTool = createTool(
       'search',
       () => new Promise(() => jest.advanceTimersByTime(60_000))
     );
-    await seedToolServer(services, { tools: [hangingTool] });
+    await seedToolServer(services, { tools: [unresponsiveTool] });
     const runs = await createRuns();
     jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
 

@@ -8,7 +8,7 @@ const GESTURE_Y = 380;
 const GESTURE_STEP_COUNT = 8;
 
 /** Moves one finger per track horizontally, from its first x to its second. */
-async function dragFingers(page: Page, tracks: [number, number][]) {
+async function dragTouchPoints(page: Page, tracks: [number, number][]) {
   const session = await page.context().newCDPSession(page);
   for (let step = 0; step <= GESTURE_STEP_COUNT; step++) {
     await session.send('Input.dispatchTouchEvent', {
@@ -43,7 +43,7 @@ test.beforeEach(async ({ page, openApp, fakeServers }) => {
 });
 
 test('a swipe shows the next image', async ({ page }) => {
-  await dragFingers(page, [[350, 40]]);
+  await dragTouchPoints(page, [[350, 40]]);
 
   await expect(page.getByRole('button', { name: /^Prompt 1/ })).toBeVisible();
 });
@@ -51,7 +51,7 @@ test('a swipe shows the next image', async ({ page }) => {
 test('a pinch enlarges the image', async ({ page }) => {
   const fittedWidth = await measureImageWidth(page);
 
-  await dragFingers(page, [
+  await dragTouchPoints(page, [
     [170, 30],
     [220, 360],
   ]);

@@ -2,7 +2,7 @@
 
 /** Resolves when fonts have loaded and nothing has changed for a moment, or after a timeout. */
 export async function waitForStableRendering(): Promise<void> {
-  const quietDurationMs = 120;
+  const idleDurationMs = 120;
   const deadline = performance.now() + 1500;
   let lastChangeTime = performance.now();
   const observer = new MutationObserver(() => (lastChangeTime = performance.now()));
@@ -10,7 +10,7 @@ export async function waitForStableRendering(): Promise<void> {
   do {
     await new Promise(requestAnimationFrame);
     await document.fonts.ready;
-  } while (performance.now() < Math.min(lastChangeTime + quietDurationMs, deadline));
+  } while (performance.now() < Math.min(lastChangeTime + idleDurationMs, deadline));
   observer.disconnect();
 }
 

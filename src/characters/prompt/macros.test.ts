@@ -1,13 +1,13 @@
 import { replaceMacros, splitAtMacros, type MacroContext } from './macros';
 
-function replace(text: string, overrides: Partial<MacroContext> = {}): string {
+function expandText(text: string, overrides: Partial<MacroContext> = {}): string {
   const character = { name: 'Maren', nickname: '' };
   return replaceMacros(text, { character, userName: 'Sam', seed: 'seed', ...overrides });
 }
 
 function collectResults(text: string, variedSeed: 'seed' | 'turnSeed'): string[] {
   const results = Array.from({ length: 100 }, (_, index) =>
-    replace(text, { [variedSeed]: String(index) })
+    expandText(text, { [variedSeed]: String(index) })
   );
   return [...new Set(results)].sort();
 }
@@ -21,15 +21,17 @@ test.each([
   ['{{unknown}} {{roll:many}} {{', '{{unknown}} {{roll:many}} {{'],
   ['{{random:}}', ''],
 ])('replaces %j with %j', (text, expectedText) => {
-  expect(replace(text)).toBe(expectedText);
+  expect(expandText(text)).toBe(expectedText);
 });
 
 test('uses the nickname instead of the name', () => {
-  expect(replace('{{char}}', { character: { name: 'Maren', nickname: 'Keeper' } })).toBe('Keeper');
+  expect(expandText('{{char}}', { character: { name: 'Maren', nickname: 'Keeper' } })).toBe(
+    'Keeper'
+  );
 });
 
 test('inserts a name that contains replacement syntax literally', () => {
-  expect(replace('{{user}}', { userName: "$& $' {{char}}" })).toBe("$& $' {{char}}");
+  expect(expandText('{{user}}', { userName: "$& $' {{char}}" })).toBe("$& $' {{char}}");
 });
 
 test.each([

@@ -73,7 +73,7 @@ function getCompiledPattern(key: string): CompiledPattern | null {
 function compilePattern(key: string): CompiledPattern | null {
   const [, source = '', flags = ''] = patternKeySyntax.exec(key) ?? [];
   // RE2 skips a text that lacks a pattern's literals, but only if the pattern is case-sensitive.
-  // Comparing in lower case instead of passing the `i` flag is about 100 times faster on Hermes.
+  // Comparing in lower case instead of passing the `i` flag is far faster on Hermes.
   const ignoresCase = flags.includes('i');
   const program = compileSource(
     ignoresCase ? toLowerCaseSource(source) : source,

@@ -82,6 +82,7 @@ const rules: MarkdownRules = {
 };
 
 // The library's default rules are omitted: they load remote images and open links of any scheme.
+// The cast is needed because `rules` take `MarkdownNode`s instead of the library's `ASTNode`s.
 export const astRenderer = new AstRenderer(rules as unknown as RenderRules, {});
 
 function renderNode(node: MarkdownNode): ReactNode {

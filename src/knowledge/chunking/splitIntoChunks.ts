@@ -1,5 +1,5 @@
 import type { KnowledgeBaseSettings } from '../../core';
-import { findOverlapStart, findPieceEnd } from './textBoundaries';
+import { findOverlapStart, findSegmentEnd } from './textBoundaries';
 
 export type ChunkingSettings = Pick<KnowledgeBaseSettings, 'chunkSize' | 'overlapPct'>;
 
@@ -16,7 +16,7 @@ export function splitIntoChunks(
   let start = 0;
   let previousEnd = 0;
   while (previousEnd < text.length) {
-    const end = findPieceEnd(text, start, chunkSize);
+    const end = findSegmentEnd(text, start, chunkSize);
     const hasNewText = text.slice(previousEnd, end).trim() !== '';
     if (hasNewText) chunks.push(text.slice(start, end).trim());
     const overlapLength = Math.floor(((end - start) * overlapPct) / 100);

@@ -18,8 +18,8 @@ const ZERO_WIDTH_JOINER = '\u200d';
 /** Code points that extend the character before them, such as accents and skin tones. */
 const continuationPattern = /^(?:\p{M}|\p{Emoji_Modifier}|\p{Regional_Indicator}|\u200d)/u;
 
-/** Returns the end of the piece that begins at `start`: the best boundary in its second half. */
-export function findPieceEnd(text: string, start: number, maxLength: number): number {
+/** Returns the end of the segment that begins at `start`: the best boundary in its second half. */
+export function findSegmentEnd(text: string, start: number, maxLength: number): number {
   const maxEnd = start + maxLength;
   if (maxEnd >= text.length) return text.length;
   const minEnd = start + Math.ceil(maxLength / 2);
@@ -42,7 +42,7 @@ export function findOverlapStart(text: string, minStart: number, end: number): n
   return start;
 }
 
-/** Splits `text` after each sentence and line. The pieces join back into `text`. */
+/** Splits `text` after each sentence and line. The segments concatenate to `text`. */
 export function splitSentences(text: string): string[] {
   const pattern = new RegExp(`${sentenceEndPattern.source}|${lineEndPattern.source}`, 'g');
   const starts = [0, ...listBoundaries(text, pattern, 0, text.length)];

@@ -1,12 +1,12 @@
 import { AppError, getErrorMessage } from '../../core';
 import { createTextDecoder } from '../../text';
-import { findPieceEnd } from '../chunking/textBoundaries';
+import { findSegmentEnd } from '../chunking/textBoundaries';
 import type { ExtractionOptions } from './extractionOptions';
 import { readAllSlices, readSlice, type SourceFile } from './sourceFile';
 
 const MAX_SECTION_LENGTH = 20_000;
 /** Binary data, and UTF-16 without a byte order mark, can be valid UTF-8 that is full of U+0000. */
-const MAX_NULL_SHARE = 0.01;
+const MAX_NULL_RATIO = 0.01;
 
 /**
  * Decodes `file` slice by slice and splits it into sections, which depend only on the text and not
@@ -25,7 +25,7 @@ export async function extractTextFile(
     pendingText += decodeSlice(slice, isLastSlice);
     const retainedLength = isLastSlice ? 0 : MAX_SECTION_LENGTH;
     while (pendingText.length > retainedLength) {
-      const end = findPieceEnd(pendingText, 0, MAX_SECTION_LENGTH);
+      const end = findSegmentEnd(pendingText, 0, MAX_SECTION_LENGTH);
       const text = pendingText.slice(0, end).trim();
       pendingText = pendingText.slice(end);
       if (text !== '') await onSection({ pageNumber: null, text });
@@ -49,7 +49,7 @@ export function createSliceDecoder(leadingBytes: Uint8Array, encoding: string) {
     }
     const text = decodedText.replaceAll('\0', '');
     const nullCount = decodedText.length - text.length;
-    if (nullCount > Math.max(1, decodedText.length * MAX_NULL_SHARE)) {
+    if (nullCount > Math.max(1, decodedText.length * MAX_NULL_RATIO)) {
       throw createError(`${nullCount} of ${decodedText.length} characters are U+0000`);
     }
 

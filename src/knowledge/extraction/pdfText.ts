@@ -9,7 +9,7 @@ export interface PdfLine {
 
 /** A gap of more than this multiple of the page's usual line spacing starts a paragraph. */
 const PARAGRAPH_GAP_RATIO = 1.3;
-const MAX_UNMAPPED_SHARE = 0.3;
+const MAX_UNMAPPED_RATIO = 0.3;
 
 const cjkClass = `[${CJK_RANGES}\\u3000-\\u303f\\uff00-\\uffef]`;
 const cjkWrapPattern = new RegExp(`(${cjkClass})\\n(?=${cjkClass})`, 'gu');
@@ -35,7 +35,7 @@ export function joinPdfLines(pageLines: readonly PdfLine[]): string {
 
 export function isGarbled(text: string): boolean {
   const unmappedCount = text.match(unmappedPattern)?.length ?? 0;
-  return unmappedCount > text.length * MAX_UNMAPPED_SHARE;
+  return unmappedCount > text.length * MAX_UNMAPPED_RATIO;
 }
 
 function getLowerMedian(values: readonly number[]): number {

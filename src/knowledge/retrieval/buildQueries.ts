@@ -1,5 +1,5 @@
 import { estimateTokens } from '../../text';
-import { findPieceEnd } from '../chunking/textBoundaries';
+import { findSegmentEnd } from '../chunking/textBoundaries';
 
 const MAX_FOLLOW_UP_TOKEN_COUNT = 15;
 
@@ -10,6 +10,6 @@ const MAX_FOLLOW_UP_TOKEN_COUNT = 15;
 export function buildQueries(question: string, previousQuestion: string, maxLength: number) {
   const isShort = estimateTokens(question) <= MAX_FOLLOW_UP_TOKEN_COUNT;
   const texts = isShort ? [`${question}\n${previousQuestion}`, question] : [question];
-  const queries = texts.map(text => text.slice(0, findPieceEnd(text, 0, maxLength)).trim());
+  const queries = texts.map(text => text.slice(0, findSegmentEnd(text, 0, maxLength)).trim());
   return [...new Set(queries)].filter(query => query !== '');
 }

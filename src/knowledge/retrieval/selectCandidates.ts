@@ -10,7 +10,7 @@ export interface VectorIndex {
 
 const MAX_EXACT_SCAN_COUNT = 2000;
 const MIN_CANDIDATE_COUNT = 1000;
-const CANDIDATE_SHARE = 0.1;
+const CANDIDATE_RATIO = 0.1;
 const REFERENCE_DIMENSION = 1536;
 const ROWS_PER_STEP = 5000;
 
@@ -44,7 +44,7 @@ export async function selectCandidates(
 
 /** Shorter vectors have less accurate sign codes and are cheaper to score, so more are scored. */
 function getCandidateCount(rowCount: number, dimension: number): number {
-  const count = Math.max(MIN_CANDIDATE_COUNT, rowCount * CANDIDATE_SHARE);
+  const count = Math.max(MIN_CANDIDATE_COUNT, rowCount * CANDIDATE_RATIO);
   return Math.ceil(count * Math.max(1, REFERENCE_DIMENSION / dimension));
 }
 

@@ -50,7 +50,7 @@ const mathDocument = mathjax.document('', {
 
 /** Throws if `tex` is invalid. */
 export function convertTexToSvg(tex: string, isDisplay: boolean): string {
-  // Forgets the `\label` names of earlier formulas, which could not be defined again.
+  // Clears the `\label` names of earlier formulas, which could not be defined again.
   texInput.reset();
   return adaptor.innerHTML(mathDocument.convert(tex, { display: isDisplay }) as LiteElement);
 }

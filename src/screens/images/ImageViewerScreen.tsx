@@ -32,12 +32,12 @@ export function ImageViewerScreen({ navigation, route: { params } }: ScreenProps
     else navigation.goBack();
   }
 
-  const hasSeveralImages = paths.length > 1;
+  const hasMultipleImages = paths.length > 1;
   const position = t('viewer.position', { number: index + 1, total: paths.length });
   return (
     <Screen>
-      <AppBar title={params.paths && hasSeveralImages ? position : t('viewer.title')}>
-        {hasSeveralImages && (
+      <AppBar title={params.paths && hasMultipleImages ? position : t('viewer.title')}>
+        {hasMultipleImages && (
           <>
             <IconButton
               icon={ChevronLeft}

@@ -23,7 +23,7 @@ import { createStyles } from '../../theme';
 import { RestoreButton } from '../backup/RestoreButton';
 import { ConnectionDiagram } from './ConnectionDiagram';
 
-const privacyFacts = [
+const privacyStatements = [
   { key: 'storage', icon: Smartphone },
   { key: 'keys', icon: LockKeyhole },
   { key: 'collection', icon: EyeOff },
@@ -58,7 +58,7 @@ export function FirstRunScreen({ navigation }: ScreenProps<'FirstRun'>) {
           </Text>
         </View>
         <ListGroup>
-          {privacyFacts.map(({ key, icon }) => (
+          {privacyStatements.map(({ key, icon }) => (
             <ListItem
               key={key}
               leading={<IconTile icon={icon} />}

@@ -72,10 +72,10 @@ export function createMcpClient(
     },
     callTool: (tool, toolArguments, options) =>
       runWithTimeout([closeSignal, options.signal], async signal => {
-        const call = (session: McpSession) =>
+        const sendCall = (session: McpSession) =>
           sendToolCall(session, tool, toolArguments, { ...options, signal });
-        const result = await runInSession(call).catch((error: unknown) => {
-          if (error instanceof SessionExpiredError) return runInSession(call);
+        const result = await runInSession(sendCall).catch((error: unknown) => {
+          if (error instanceof SessionExpiredError) return runInSession(sendCall);
           throw error;
         });
         return result.isError === true ? redactStrings(httpClient, result) : result;

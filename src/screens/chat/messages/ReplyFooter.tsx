@@ -50,7 +50,7 @@ export function ReplyFooter({ group, message, isLast, isStopped }: ReplyFooterPr
   const isGreeting = firstEntry.parentId === null && !message.imageRequest;
   const canContinue = isLast && (isStopped || (message.error !== null && message.content !== ''));
 
-  function regenerate(modelId?: string) {
+  function regenerateWithModel(modelId?: string) {
     startTurn(turn => regenerateReply(turn, firstEntry.id, modelId));
   }
 
@@ -84,7 +84,7 @@ export function ReplyFooter({ group, message, isLast, isStopped }: ReplyFooterPr
               icon={RefreshCw}
               label={t('actions.regenerate')}
               disabled={isBusy}
-              onPress={regenerate}
+              onPress={regenerateWithModel}
             />
           )}
           {canContinue && (
@@ -125,7 +125,7 @@ export function ReplyFooter({ group, message, isLast, isStopped }: ReplyFooterPr
         messageIds={messageIds}
         overlay={overlay}
         onChangeOverlay={setOverlay}
-        onRegenerate={isGreeting ? undefined : regenerate}
+        onRegenerate={isGreeting ? undefined : regenerateWithModel}
       />
     </>
   );

@@ -15,11 +15,11 @@ import { useMessageList } from '../list/messageListContext';
 export function useMessage(messageId: string): Message | null {
   const message = useGetMessageQuery(messageId).currentData ?? null;
   // A row stays unfinished without a turn when its last write failed, as on a full disk.
-  const isAbandoned = useAppSelector(
+  const isOrphaned = useAppSelector(
     state =>
       !!message && isUnfinished(message) && selectChatActivity(state, message.chatId) === 'idle'
   );
-  return message && isAbandoned ? markInterrupted(message) : message;
+  return message && isOrphaned ? markInterrupted(message) : message;
 }
 
 /** Like `useMessage`, with the text that has streamed so far. Each delta renders the caller. */
