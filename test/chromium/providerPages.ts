@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { openTab } from './pageActions';
+
 export async function openProviders(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await page.getByRole('button', { name: 'Providers' }).click();
 }

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { readCardFile } from '../../src/characters/card/readCardFile';
+import { openTab } from '../chromium/pageActions';
 import { createCardPng, createVersion2Card } from '../fixtures/cards';
 import { seedProvider } from '../support/seedProvider';
 import { expect, test } from './fixtures';
@@ -12,7 +13,7 @@ test('an imported card is edited through its macro preview and exported as a PNG
   pickFiles,
 }) => {
   await openApp(services => seedProvider(services, { server: fakeServers.providerServer }));
-  await page.getByRole('tab', { name: 'Characters' }).click();
+  await openTab(page, 'Characters');
   const contents = createCardPng(createVersion2Card({ scenario: 'A storm strands {{user}}.' }));
   await pickFiles(page.getByRole('button', { name: 'Import card' }), [
     { name: 'maren.png', contents },

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { openTab } from '../chromium/pageActions';
 import { seedImageHistory } from '../support/seedImages';
 import { seedProvider } from '../support/seedProvider';
 import { expect, test } from './fixtures';
@@ -36,7 +37,7 @@ test.beforeEach(async ({ page, openApp, fakeServers }) => {
     await seedProvider(services, { server: fakeServers.providerServer });
     await seedImageHistory(services, 2);
   });
-  await page.getByRole('tab', { name: 'Images' }).click();
+  await openTab(page, 'Images');
   await page.getByText('Earlier images').click();
   await page.getByRole('button', { name: 'Prompt 2' }).click();
   await page.getByRole('button', { name: 'Delete image' }).waitFor();

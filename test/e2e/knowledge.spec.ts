@@ -1,3 +1,4 @@
+import { getButton } from '../chromium/pageActions';
 import { createPdf } from '../fixtures/pdfFiles';
 import { seedChat } from '../support/seedChat';
 import { seedKnowledgeBase } from '../support/seedKnowledgeBase';

@@ -1,3 +1,4 @@
+import { pressButton } from '../chromium/pageActions';
 import { expect, test } from './fixtures';
 
 test('a fresh install adds a provider, streams a reply and keeps it after a relaunch', async ({

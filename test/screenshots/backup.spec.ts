@@ -3,16 +3,13 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import { loadSampleData } from '../../dev/loadSampleData';
+import { getButton, openTab } from '../chromium/pageActions';
 import { PASSPHRASE } from '../support/backups';
 import { seedChat } from '../support/seedChat';
 import { expect, test } from './fixtures';
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 async function openExportSheet(page: Page) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await getButton(page, /^Export backup/).click();
   await expect(page.getByText('Include keys')).toBeVisible();
 }

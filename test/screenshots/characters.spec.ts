@@ -1,9 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import type { FakeServers } from '../../dev/fakeServers';
 import { addSampleData } from '../../dev/sampleData/characters';
 import { addSampleProvider } from '../../dev/sampleData/providers';
 import type { Services } from '../../src/services';
+import { getButton, openTab } from '../chromium/pageActions';
 import { createVersion3Card } from '../fixtures/cards';
 import { createPng } from '../fixtures/imageFiles';
 import { expect, test } from './fixtures';
@@ -13,17 +12,9 @@ async function seedCharacters(services: Services, { providerServer }: FakeServer
   await addSampleData(services);
 }
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function openCharactersTab(page: Page) {
-  return page.getByRole('tab', { name: 'Characters' }).click();
-}
-
 test('import', async ({ page, openApp, fakeServers, capture, pickFiles }) => {
   await openApp(services => addSampleProvider(services, fakeServers.providerServer));
-  await openCharactersTab(page);
+  await openTab(page, 'Characters');
   const plainImage = { name: 'harbour.png', contents: createPng() };
   await pickFiles(getButton(page, 'Import card'), [plainImage]);
   await expect(page.getByText('Not a recognised card')).toBeVisible();
@@ -49,7 +40,7 @@ test('import', async ({ page, openApp, fakeServers, capture, pickFiles }) => {
 
 test('list', async ({ page, openApp, fakeServers, capture }) => {
   await openApp(services => seedCharacters(services, fakeServers));
-  await openCharactersTab(page);
+  await openTab(page, 'Characters');
   await expect(getButton(page, 'Maren Holt')).toBeVisible();
   await capture('list');
 
@@ -63,7 +54,7 @@ test('list', async ({ page, openApp, fakeServers, capture }) => {
 
 test('editor', async ({ page, openApp, fakeServers, capture }) => {
   await openApp(services => seedCharacters(services, fakeServers));
-  await openCharactersTab(page);
+  await openTab(page, 'Characters');
   await getButton(page, 'Maren Holt').click();
   await expect(getButton(page, 'Start chat')).toBeVisible();
   await capture('editor');
@@ -92,7 +83,7 @@ test('editor', async ({ page, openApp, fakeServers, capture }) => {
 
 test('new character', async ({ page, openApp, fakeServers, capture }) => {
   await openApp(services => addSampleProvider(services, fakeServers.providerServer));
-  await openCharactersTab(page);
+  await openTab(page, 'Characters');
   await getButton(page, 'Create a character').click();
   await getButton(page, 'Save').click();
   await expect(page.getByText('Give this character a name.')).toBeVisible();

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { generateImage } from '../../dev/fakeProvider/generateImage';
+import { pressButton } from '../chromium/pageActions';
 import { seedChat, type ChatSeed } from '../support/seedChat';
 import { seedProvider } from '../support/seedProvider';
 import { expect, test as screenshotTest } from './fixtures';
@@ -34,10 +35,6 @@ const test = screenshotTest.extend<{ openChat: (seed?: Partial<ChatSeed>) => Pro
     });
   },
 });
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
 
 async function sendText(page: Page, text: string) {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);

@@ -4,6 +4,7 @@ import { addSampleData as addCharacters } from '../../dev/sampleData/characters'
 import { addSampleData as addChats } from '../../dev/sampleData/home';
 import { addSampleProvider } from '../../dev/sampleData/providers';
 import { createFolder } from '../../src/folders';
+import { pressButtonContaining } from '../chromium/pageActions';
 import { seedChat } from '../support/seedChat';
 import { seedKnowledgeBase } from '../support/seedKnowledgeBase';
 import { test as screenshotTest } from './fixtures';
@@ -34,10 +35,6 @@ const test = screenshotTest.extend<{ openHome: () => Promise<void> }>({
   },
 });
 
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).click();
-}
-
 function longPressText(page: Page, text: string) {
   return page.getByRole('button', { name: text }).click({ delay: 1000 });
 }
@@ -60,31 +57,31 @@ test('chat actions', async ({ page, openHome, capture }) => {
   await longPressText(page, 'Three days in Porto');
   await capture('chat-actions');
 
-  await pressButton(page, 'Export');
+  await pressButtonContaining(page, 'Export');
   await capture('export');
-  await pressButton(page, 'Close');
+  await pressButtonContaining(page, 'Close');
 
   await longPressText(page, 'Three days in Porto');
-  await pressButton(page, 'Rename');
+  await pressButtonContaining(page, 'Rename');
   await capture('rename');
 });
 
 test('new chat', async ({ page, openHome, capture }) => {
   await openHome();
-  await pressButton(page, 'New chat');
+  await pressButtonContaining(page, 'New chat');
   await page.getByRole('radio', { name: 'Maren' }).dispatchEvent('click');
   await capture('new-chat');
 
-  await pressButton(page, 'Folder');
+  await pressButtonContaining(page, 'Folder');
   await capture('folder-picker');
 });
 
 test('folder actions', async ({ page, openHome, capture }) => {
   await openHome();
-  await pressButton(page, 'Actions for Flat move');
+  await pressButtonContaining(page, 'Actions for Flat move');
   await capture('folder-actions');
 
-  await pressButton(page, 'Delete folder');
+  await pressButtonContaining(page, 'Delete folder');
   await page.getByText('Move chats to Unfiled').waitFor();
   await capture('delete-folder');
 });
@@ -119,9 +116,9 @@ test('row states', async ({ page, openApp, fakeServers, capture }) => {
     }
   });
   fakeServers.providerServer.holdReply({ content: 'Thinking it over' });
-  await pressButton(page, 'Slow reply');
-  await pressButton(page, 'Send');
-  await pressButton(page, 'Back');
+  await pressButtonContaining(page, 'Slow reply');
+  await pressButtonContaining(page, 'Send');
+  await pressButtonContaining(page, 'Back');
   await page.getByText('Replying…').waitFor();
   await capture('row-states');
 

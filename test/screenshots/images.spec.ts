@@ -3,16 +3,9 @@ import type { Page } from '@playwright/test';
 import { addSampleData } from '../../dev/sampleData/images';
 import { addSampleProvider } from '../../dev/sampleData/providers';
 import { deleteModel } from '../../src/providers';
+import { openTab, pressButton } from '../chromium/pageActions';
 import { seedChat } from '../support/seedChat';
 import { expect, test } from './fixtures';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
-
-function openImagesTab(page: Page) {
-  return page.getByRole('tab', { name: 'Images' }).click();
-}
 
 async function sendPrompt(page: Page, countLabel: string) {
   await pressButton(page, /^Number of images/);
@@ -26,14 +19,14 @@ test('no image model', async ({ page, openApp, fakeServers, capture }) => {
     const { imageModel } = await addSampleProvider(services, fakeServers.providerServer);
     await deleteModel(services.database, imageModel.id);
   });
-  await openImagesTab(page);
+  await openTab(page, 'Images');
   await expect(page.getByText('No image model yet')).toBeVisible();
   await capture('no-model');
 });
 
 test('generation', async ({ page, openApp, fakeServers: { providerServer }, preview, capture }) => {
   await openApp(services => addSampleProvider(services, providerServer));
-  await openImagesTab(page);
+  await openTab(page, 'Images');
   await expect(page.getByText('Picture anything')).toBeVisible();
   await capture('empty');
 
@@ -72,7 +65,7 @@ test('results, history and viewer', async ({
   await openApp(async services =>
     addSampleData(services, await addSampleProvider(services, fakeServers.providerServer))
   );
-  await openImagesTab(page);
+  await openTab(page, 'Images');
   await page.getByRole('checkbox', { name: 'Select image 1' }).click();
   await capture('results');
 

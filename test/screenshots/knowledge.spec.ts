@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { FakeServers } from '../../dev/fakeServers';
 import { addSampleData } from '../../dev/sampleData/knowledge';
 import type { Services } from '../../src/services';
+import { getButton } from '../chromium/pageActions';
 import { createPdf } from '../fixtures/pdfFiles';
 import { seedProvider } from '../support/seedProvider';
 import { expect, test } from './fixtures';
@@ -12,8 +13,8 @@ async function seedFlatMove(services: Services, { providerServer }: FakeServers)
   await addSampleData(services, { providerServer, chatModel });
 }
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last();
+function getLastButton(page: Page, name: string | RegExp) {
+  return getButton(page, name).last();
 }
 
 test.beforeEach(({ openApp, fakeServers }) =>
@@ -21,8 +22,8 @@ test.beforeEach(({ openApp, fakeServers }) =>
 );
 
 test('documents', async ({ page, fakeServers: { providerServer }, capture, pickFiles }) => {
-  await getButton(page, /^Knowledge base:/).click();
-  await getButton(page, 'Add documents').click();
+  await getLastButton(page, /^Knowledge base:/).click();
+  await getLastButton(page, 'Add documents').click();
   await capture('add');
 
   const releaseFirstBatch = providerServer.holdRequest('embeddings');
@@ -32,7 +33,7 @@ test('documents', async ({ page, fakeServers: { providerServer }, capture, pickF
   const handbookPages = Array.from({ length: 54 }, (_, index) =>
     index < 2 ? '' : `House rule ${index}`
   );
-  await pickFiles(getButton(page, /^Choose files/), [
+  await pickFiles(getLastButton(page, /^Choose files/), [
     { name: 'Meter readings.pdf', contents: scan },
     { name: 'Payslip.pdf', contents: await createPdf(['Net pay'], 'sesame') },
     { name: '租房须知.txt', contents: Buffer.from('d1babdf0caaec8d5c4dacdcbbbb9', 'hex') },
@@ -50,54 +51,54 @@ test('documents', async ({ page, fakeServers: { providerServer }, capture, pickF
     preview: /^Tenancy/,
   };
   for (const [name, rowName] of Object.entries(sheets)) {
-    await getButton(page, rowName).click();
+    await getLastButton(page, rowName).click();
     await capture(name);
-    await getButton(page, 'Close').click();
+    await getLastButton(page, 'Close').click();
   }
 });
 
 test('settings', async ({ page, capture }) => {
-  await getButton(page, /^Knowledge base:/).click();
+  await getLastButton(page, /^Knowledge base:/).click();
   await page.getByRole('radio', { name: 'Settings' }).click();
   await capture('settings');
 
-  await getButton(page, /^Try a search/).scrollIntoViewIfNeeded();
+  await getLastButton(page, /^Try a search/).scrollIntoViewIfNeeded();
   await capture('settings-retrieval');
-  await getButton(page, /^Try a search/).click();
+  await getLastButton(page, /^Try a search/).click();
   await page.getByPlaceholder('Ask a question').fill('Can I keep pets?');
-  await getButton(page, 'Search').click();
+  await getLastButton(page, 'Search').click();
   await expect(page.getByText('Would be sent')).toBeVisible();
   await capture('trial-search');
-  await getButton(page, 'Close').click();
+  await getLastButton(page, 'Close').click();
 
-  await getButton(page, /^Embedding model/).click();
+  await getLastButton(page, /^Embedding model/).click();
   await page.getByText('Demo Embedding Large').click();
   await page.getByText('Needs rebuild').scrollIntoViewIfNeeded();
   await capture('needs-rebuild');
 });
 
 test('empty', async ({ page, capture }) => {
-  await getButton(page, /^Knowledge base:/).click();
-  await getButton(page, 'More').click();
-  await getButton(page, 'Delete knowledge base').click();
-  await getButton(page, 'Delete').click();
+  await getLastButton(page, /^Knowledge base:/).click();
+  await getLastButton(page, 'More').click();
+  await getLastButton(page, 'Delete knowledge base').click();
+  await getLastButton(page, 'Delete').click();
   await expect(page.getByText('Ask your own documents')).toBeVisible();
   await capture('empty');
 
-  await getButton(page, 'Add documents').click();
-  await getButton(page, /^Paste text/).click();
+  await getLastButton(page, 'Add documents').click();
+  await getLastButton(page, /^Paste text/).click();
   await capture('paste');
 });
 
 test('citations', async ({ page, capture }) => {
-  await getButton(page, /Leaving the lease early/).click();
-  await expect(getButton(page, /^Source 1:/)).toBeVisible();
+  await getLastButton(page, /Leaving the lease early/).click();
+  await expect(getLastButton(page, /^Source 1:/)).toBeVisible();
   await capture('cited-reply');
 
-  await getButton(page, /^Source 1:/).click();
+  await getLastButton(page, /^Source 1:/).click();
   await capture('source');
 
-  await getButton(page, 'View page').click();
+  await getLastButton(page, 'View page').click();
   await expect(page.getByRole('dialog').locator('img')).toBeAttached();
   await capture('pdf-page');
 });

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { addSampleProvider } from '../../dev/sampleData/providers';
 import { addSampleData } from '../../dev/sampleData/usage';
 import type { RequestLogEntry } from '../../src/core';
@@ -7,6 +5,7 @@ import { saveProvider } from '../../src/providers';
 import { saveProviderStatus } from '../../src/providers/storage/providerRows';
 import type { Services } from '../../src/services';
 import { createToolServer, emptyToolServerForm } from '../../src/tools';
+import { openTab, pressButtonContaining } from '../chromium/pageActions';
 import { seedRequests, seedUsage, subtractDays } from '../support/seedUsage';
 import { expect, test } from './fixtures';
 
@@ -16,14 +15,6 @@ const origins = {
   calendar: 'https://calendar.example.com',
   images: 'https://generated-images.cdn.example.net',
 };
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).first().click();
-}
-
-function openSettings(page: Page) {
-  return page.getByRole('tab', { name: 'Settings' }).click();
-}
 
 function repeatRequest(requestCount: number, entry: Partial<RequestLogEntry>) {
   return Array.from({ length: requestCount }, () => entry);
@@ -57,30 +48,30 @@ test('settings', async ({ page, openApp, fakeServers, capture }) => {
     await addSampleData(services, await addSampleProvider(services, fakeServers.providerServer));
     await seedHosts(services);
   });
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await expect(page.getByText('4 hosts')).toBeVisible();
   await capture('home');
 
-  await pressButton(page, 'Language');
+  await pressButtonContaining(page, 'Language');
   await capture('language');
-  await pressButton(page, 'Close');
+  await pressButtonContaining(page, 'Close');
 
   await page.getByText('No account, no analytics').scrollIntoViewIfNeeded();
   await capture('home-end');
-  await pressButton(page, 'About');
+  await pressButtonContaining(page, 'About');
   await capture('about');
-  await pressButton(page, 'Open-source licences');
+  await pressButtonContaining(page, 'Open-source licences');
   await expect(page.getByText('JetBrains Mono')).toBeVisible();
   await capture('licences');
   await page.getByPlaceholder('Search packages').fill('axios');
-  await pressButton(page, 'axios');
+  await pressButtonContaining(page, 'axios');
   await capture('licence-text');
 });
 
 test('network activity', async ({ page, openApp, capture }) => {
   await openApp(seedHosts);
-  await openSettings(page);
-  await pressButton(page, 'Network activity');
+  await openTab(page, 'Settings');
+  await pressButtonContaining(page, 'Network activity');
   await expect(page.getByText('4 hosts, all added by you')).toBeVisible();
   await capture('network');
 
@@ -90,13 +81,13 @@ test('network activity', async ({ page, openApp, capture }) => {
   await page.getByText('Generated images are downloaded').scrollIntoViewIfNeeded();
   await capture('network-end');
 
-  await pressButton(page, 'See all');
+  await pressButtonContaining(page, 'See all');
   await expect(page.getByText('All hosts')).toBeVisible();
   await capture('requests');
-  await pressButton(page, 'Back');
+  await pressButtonContaining(page, 'Back');
 
-  await pressButton(page, 'Clear');
-  await pressButton(page, 'Clear log');
+  await pressButtonContaining(page, 'Clear');
+  await pressButtonContaining(page, 'Clear log');
   await expect(page.getByText('No requests', { exact: true })).toBeVisible();
   await capture('network-empty');
 });
@@ -108,8 +99,8 @@ test('usage', async ({ page, openApp, fakeServers, capture }) => {
       { modelName: 'Demo Embedding', tokensIn: 48_000, isEstimated: true },
     ]);
   });
-  await openSettings(page);
-  await pressButton(page, 'Usage');
+  await openTab(page, 'Settings');
+  await pressButtonContaining(page, 'Usage');
   await expect(page.getByText('By day')).toBeVisible();
   await capture('usage-week');
 
@@ -127,11 +118,11 @@ test('no usage and a deleted default model', async ({ page, openApp, fakeServers
     await addSampleProvider(services, fakeServers.providerServer);
     await services.settings.updateSettings({ defaultModelId: 'deleted' });
   });
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await expect(page.getByText('Model missing')).toBeVisible();
   await capture('home-model-missing');
 
-  await pressButton(page, 'Usage');
+  await pressButtonContaining(page, 'Usage');
   await expect(page.getByText('No usage in this period')).toBeVisible();
   await capture('usage-empty');
 });

@@ -12,6 +12,7 @@ import {
   listOfferedTools,
   resolveToolCall,
 } from '../../src/tools';
+import { openTab, pressButton } from '../chromium/pageActions';
 import { seedChat, sendText } from '../support/seedChat';
 import { seedProvider } from '../support/seedProvider';
 import { expect, test } from './fixtures';
@@ -24,12 +25,8 @@ async function seedCalendar(services: Services, { providerServer, toolServer }: 
   return { modelId: chatModel.id, title: 'Book the check-out', toolsOn: true };
 }
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
-
 async function openToolServers(page: Page) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await pressButton(page, /Tool servers/);
 }
 

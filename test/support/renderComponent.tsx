@@ -11,7 +11,7 @@ import { ThemeProvider } from '../../src/theme';
 
 const i18n = createI18n('en');
 
-function ComponentProviders({ children }: { children: ReactNode }) {
+export function ComponentProviders({ children }: { children: ReactNode }) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider

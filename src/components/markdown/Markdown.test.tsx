@@ -1,38 +1,15 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import type { ReactElement, ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import type { ReactElement } from 'react';
 import { Image, Linking } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { phoneInsets, phoneSize } from '../../../dev/phoneMetrics';
-import { createI18n } from '../../i18n';
+import { ComponentProviders } from '../../../test/support/renderComponent';
 import { getNodeText } from '../../markdown/nodes';
-import { ThemeProvider } from '../../theme';
-import { SnackbarProvider } from '../feedback/Snackbar';
-import { OverlayProvider } from '../overlays/Overlay';
 import { CodeBlock } from './CodeBlock';
 import { Markdown } from './Markdown';
 import { astRenderer } from './renderer';
 
-const i18n = createI18n('en');
-const safeAreaMetrics = { frame: { x: 0, y: 0, ...phoneSize }, insets: phoneInsets };
-
-function Providers({ children }: { children: ReactNode }) {
-  return (
-    <SafeAreaProvider initialMetrics={safeAreaMetrics}>
-      <I18nextProvider i18n={i18n}>
-        <ThemeProvider setting="dark">
-          <SnackbarProvider>
-            <OverlayProvider>{children}</OverlayProvider>
-          </SnackbarProvider>
-        </ThemeProvider>
-      </I18nextProvider>
-    </SafeAreaProvider>
-  );
-}
-
 function renderWithProviders(element: ReactElement) {
-  render(element, { wrapper: Providers });
+  render(element, { wrapper: ComponentProviders });
 }
 
 /** Returns the text nodes that are rendered again when `delta` is appended to `text`. */
