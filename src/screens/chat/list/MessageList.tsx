@@ -2,7 +2,6 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View, type NativeScrollEvent } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import type { MessageGroup } from '../../../chat';
 import { Button, IconButton, QueryStatus } from '../../../components';
@@ -31,7 +30,6 @@ export const MessageList = memo(function MessageList(props: MessageListProps) {
   const { chatId, characterId, oldestSentMessageId, initialMessageId, onOpenModelPicker } = props;
   const { t } = useTranslation('chat');
   const styles = useStyles();
-  const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlatList<MessageGroup>>(null);
   const [isAwayFromEnd, setIsAwayFromEnd] = useState(false);
   const [initialHeight, setInitialHeight] = useState(0);
@@ -66,7 +64,8 @@ export const MessageList = memo(function MessageList(props: MessageListProps) {
   function jumpToLatest() {
     clearAnchor();
     showLatest();
-    listRef.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced });
+    // An animation would stop short whenever the list corrects its position for a mounted row.
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
   useTurnEvents(chatId, event => {
     if (event.type === 'turn_started') jumpToLatest();

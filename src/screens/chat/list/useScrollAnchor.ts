@@ -14,7 +14,8 @@ interface Anchor {
   edge: RowEdge;
   /** The distance from the bottom of the viewport at which `edge` stays. */
   position: number;
-  expiresAt: number;
+  /** Set once the list has the message, which can take any time to load. */
+  expiresAt?: number;
 }
 
 export type ScrollAnchor = ReturnType<typeof createScrollAnchor>;
@@ -51,12 +52,14 @@ function createScrollAnchor(scrollToOffset: (offset: number) => void) {
   }
 
   function applyAnchor() {
-    if (!anchor || Date.now() > anchor.expiresAt || findRowIndex(anchor.messageId) < 0) return;
+    if (!anchor || findRowIndex(anchor.messageId) < 0) return;
+    anchor.expiresAt ??= Date.now() + ANCHOR_DURATION_MS;
+    if (Date.now() > anchor.expiresAt) return;
     scrollToOffset(Math.max(0, getEdgeOffset(anchor.messageId, anchor.edge) - anchor.position));
   }
 
   function anchorEdge(messageId: string, edge: RowEdge, position: number) {
-    anchor = { messageId, edge, position, expiresAt: Date.now() + ANCHOR_DURATION_MS };
+    anchor = { messageId, edge, position };
     applyAnchor();
   }
 
