@@ -15,7 +15,7 @@ export interface ByteRange {
  * reject with `storage_full` or `storage_failed`.
  */
 export interface FileSystem {
-  /** Decoding blocks the JavaScript thread for about 60 ms per MB: read large files by `range`. */
+  /** Decoding blocks the JavaScript thread, so read large files by `range`. */
   readBytes: (path: string, range?: ByteRange) => Promise<Uint8Array>;
   readBase64: (path: string) => Promise<string>;
   /** Reads a UTF-8 file that the app wrote. */

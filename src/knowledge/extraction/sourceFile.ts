@@ -1,7 +1,7 @@
 import { yieldToEventLoop, type KnowledgeDocument } from '../../core';
 import type { ByteRange, FileSystem } from '../../platform';
 
-/** On a phone, decoding one slice from base64 blocks the JavaScript thread for about 8 ms. */
+/** Small, because a phone decodes each slice from base64 on the JavaScript thread. */
 const SLICE_BYTE_COUNT = 128 * 1024;
 
 export interface SourceFile {

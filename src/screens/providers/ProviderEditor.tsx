@@ -52,7 +52,7 @@ export function ProviderEditor({ preset, savedForm }: ProviderEditorProps) {
     navigation.pop(savedForm ? 1 : 2);
   }
 
-  function leaveAfterSaving() {
+  function closeAfterSaving() {
     const isFirstRun = navigation.getState().routes[0]?.name === 'FirstRun';
     if (isFirstRun) navigation.reset({ routes: [{ name: 'Tabs' }] });
     else closeEditor();
@@ -62,11 +62,11 @@ export function ProviderEditor({ preset, savedForm }: ProviderEditorProps) {
   async function finishSaving({ id, status }: Provider) {
     if (status !== 'untested' || provider?.modelCount) {
       discardGuard.allowExit();
-      return leaveAfterSaving();
+      return closeAfterSaving();
     }
     Keyboard.dismiss();
     const hasPassed = await tests.startTests([id]);
-    if (hasPassed && navigation.isFocused()) leaveAfterSaving();
+    if (hasPassed && navigation.isFocused()) closeAfterSaving();
   }
 
   async function deleteAndClose(id: string) {
