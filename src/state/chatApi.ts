@@ -18,7 +18,7 @@ import {
   type ContextPreviewRequest,
   type NewChat,
 } from '../chat';
-import { toErrorInfo, type Chat, type Message } from '../core';
+import type { Chat, Message } from '../core';
 import type { Services } from '../services';
 import { api, createQueryFn } from './api';
 

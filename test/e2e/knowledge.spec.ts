@@ -11,7 +11,6 @@ test('picked PDFs are unlocked, indexed and cited with their page', async ({
   fakeServers,
   pickFiles,
 }) => {
-  const getButton = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
   await openApp(async services => {
     const { chatModel } = await seedProvider(services, { server: fakeServers.providerServer });
     const folderId = await seedKnowledgeBase(services, {
@@ -27,22 +26,22 @@ test('picked PDFs are unlocked, indexed and cited with their page', async ({
     { name: 'Payslip.pdf', contents: await createPdf(['Net pay'], 'sesame') },
   ];
 
-  await getButton('Knowledge base: 1 doc').click();
-  await getButton('Add documents').click();
-  await pickFiles(getButton(/^Choose files/), files);
-  await getButton(/Password needed/).click();
+  await getButton(page, 'Knowledge base: 1 doc').click();
+  await getButton(page, 'Add documents').click();
+  await pickFiles(getButton(page, /^Choose files/), files);
+  await getButton(page, /Password needed/).click();
   await page.getByLabel('PDF password', { exact: true }).fill('sesame');
-  await getButton('Unlock').click();
+  await getButton(page, 'Unlock').click();
   await expect(page.getByText('Net pay')).toBeVisible();
-  await getButton('Close').click();
+  await getButton(page, 'Close').click();
   await expect(page.getByText('3 documents ready')).toBeVisible();
-  await getButton('Back').click();
+  await getButton(page, 'Back').click();
 
-  await getButton(/Test chat/).click();
+  await getButton(page, /Test chat/).click();
   await page.getByRole('textbox', { name: 'Message' }).fill('What is the gate code?');
-  await getButton('Send').click();
-  await getButton('Source 1: Handbook.pdf · p. 2').click();
-  await getButton('View page').click();
+  await getButton(page, 'Send').click();
+  await getButton(page, 'Source 1: Handbook.pdf · p. 2').click();
+  await getButton(page, 'View page').click();
 
   await expect(page.getByRole('dialog').locator('img')).toBeAttached();
 });

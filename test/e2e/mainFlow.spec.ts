@@ -1,4 +1,4 @@
-import { pressButton } from '../chromium/pageActions';
+import { pressButtonContaining } from '../chromium/pageActions';
 import { expect, test } from './fixtures';
 
 test('a fresh install adds a provider, streams a reply and keeps it after a relaunch', async ({
@@ -6,30 +6,29 @@ test('a fresh install adds a provider, streams a reply and keeps it after a rela
   openApp,
   fakeServers: { providerServer },
 }) => {
-  const pressButton = (name: string) => page.getByRole('button', { name }).click();
   await openApp();
 
-  await pressButton('Add a provider');
-  await pressButton('Custom endpoint');
+  await pressButtonContaining(page, 'Add a provider');
+  await pressButtonContaining(page, 'Custom endpoint');
   await page.getByRole('textbox', { name: 'Display name' }).fill('Work gateway');
   await page.getByRole('textbox', { name: 'Base URL' }).fill(providerServer.baseUrl);
   await page.getByLabel('API key', { exact: true }).fill(providerServer.apiKey);
-  await pressButton('Test and fetch models');
+  await pressButtonContaining(page, 'Test and fetch models');
   await expect(page.getByText('Connected', { exact: true })).toBeVisible();
-  await pressButton('Save');
+  await pressButtonContaining(page, 'Save');
 
-  await pressButton('New chat');
-  await pressButton('Start chat');
+  await pressButtonContaining(page, 'New chat');
+  await pressButtonContaining(page, 'Start chat');
   const heldReply = providerServer.holdReply({ content: 'First half.' });
   await page.getByRole('textbox', { name: 'Message' }).fill('Hello there');
-  await pressButton('Send');
+  await pressButtonContaining(page, 'Send');
   await expect(page.getByText('First half.')).toBeVisible();
   await heldReply.sendContent(' Second half.');
   await heldReply.release();
   await page.getByRole('button', { name: 'Regenerate' }).waitFor();
 
   await page.reload();
-  await pressButton('Hello there');
+  await pressButtonContaining(page, 'Hello there');
 
   await page.getByRole('button', { name: 'Regenerate' }).waitFor();
   await expect(page.getByText('First half. Second half.').filter({ visible: true })).toHaveCount(1);

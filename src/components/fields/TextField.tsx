@@ -47,6 +47,9 @@ export function TextField({
   const isHighlighted = isInvalid || isFocused;
   const highlightColor = isInvalid ? 'error' : 'accent';
   const showsKeySuffix = secret === 'key' && !isRevealed && !isFocused && inputProps.value !== '';
+  const nextKeyProps =
+    onNext &&
+    ({ enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: onNext } as const);
 
   return (
     <View>
@@ -68,11 +71,7 @@ export function TextField({
               secureTextEntry={!!secret && !isRevealed}
               style={[inputProps.multiline ? styles.multilineInput : styles.input, style]}
               mono={!!secret}
-              {...(onNext && {
-                enterKeyHint: 'next',
-                submitBehavior: 'submit',
-                onSubmitEditing: onNext,
-              })}
+              {...nextKeyProps}
               {...inputProps}
               {...focusHandlers}
             />
