@@ -76,10 +76,19 @@ test('gives a scanned PDF the error "no text found"', async () => {
   ]);
 });
 
-test('recognises a PDF without an extension, and cites its page', async () => {
-  const contents = await createPdf(['Rent is due monthly.', 'Pets need consent.']);
+test('recognises a PDF without an extension', async () => {
+  const contents = await createPdf(['Pets need consent.']);
   const { retrieveCitations } = await setUpKnowledgeBase({
     files: [{ name: 'download', contents }],
+  });
+
+  expect(await retrieveCitations('pets consent')).toMatchObject([{ text: 'Pets need consent.' }]);
+});
+
+test('cites the page of a PDF', async () => {
+  const contents = await createPdf(['Rent is due monthly.', 'Pets need consent.']);
+  const { retrieveCitations } = await setUpKnowledgeBase({
+    files: [{ name: 'Lease.pdf', contents }],
   });
 
   expect(await retrieveCitations('pets consent')).toMatchObject([

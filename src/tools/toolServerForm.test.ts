@@ -5,14 +5,8 @@ import {
   toolServerFormSchema,
 } from './toolServerForm';
 
-test('normalizes the fields, and treats a blank auth header as none', () => {
-  const form = {
-    name: ' Notes ',
-    url: '192.168.1.24:8808/mcp',
-    authHeaderName: '',
-    authValue: ' ',
-    enabled: true,
-  };
+test('normalizes the name and the URL', () => {
+  const form = { ...emptyToolServerForm, name: ' Notes ', url: '192.168.1.24:8808/mcp' };
 
   expect(toolServerFormSchema.parse(form)).toEqual({
     name: 'Notes',
@@ -20,6 +14,21 @@ test('normalizes the fields, and treats a blank auth header as none', () => {
     authHeaderName: 'Authorization',
     authValue: '',
     enabled: true,
+  });
+});
+
+test('treats a blank auth header as none', () => {
+  const form = {
+    name: 'Notes',
+    url: 'http://192.168.1.24:8808/mcp',
+    authHeaderName: '',
+    authValue: ' ',
+    enabled: true,
+  };
+
+  expect(toolServerFormSchema.parse(form)).toMatchObject({
+    authHeaderName: 'Authorization',
+    authValue: '',
   });
 });
 

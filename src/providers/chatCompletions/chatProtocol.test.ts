@@ -26,7 +26,7 @@ function replayDeltas(deltas: object[], modelId = 'model-id') {
   return buildBody('custom', { model: createTestModel({ id: modelId }), messages }).messages[1];
 }
 
-test('sends no sampling value by default, and asks a custom endpoint to store nothing', () => {
+test('builds the default body of a custom endpoint', () => {
   expect(buildBody('custom', { systemPrompt: 'Be brief.' })).toEqual({
     model: 'test-model',
     messages: [
