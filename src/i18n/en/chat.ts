@@ -84,7 +84,7 @@ export const chat = {
       title: 'Reply blocked',
       description: 'The provider’s content filter ended this reply.',
     },
-    rejectedParameters: 'The model refused {{names}}, so this reply was made without it.',
+    rejectedParameters: 'This reply was made without {{names}}, which the model refused.',
     usage: '{{tokensIn}} in · {{tokensOut}} out',
   },
   actions: {

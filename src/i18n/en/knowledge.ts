@@ -38,7 +38,7 @@ export const knowledge = {
   noModel: {
     title: 'No embedding model',
     description: 'Searching by meaning needs an embedding model. Keyword search works without one.',
-    choose: 'Choose model',
+    choose: 'Choose a model',
     useKeywords: 'Use keywords',
   },
   documents: {

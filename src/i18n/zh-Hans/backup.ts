@@ -23,7 +23,7 @@ export const backup: typeof english = {
   },
   passphrase: {
     label: '密码',
-    optionalLabel: '密码（可选）',
+    optionalLabel: '密码（选填）',
     repeat: '再次输入密码',
     short: '太短',
     fair: '一般',
@@ -85,7 +85,7 @@ export const backup: typeof english = {
     label: '清除所有数据',
     title: '清除所有数据？',
     message:
-      '这会删除这部手机上的所有对话、文档、角色、图片、服务商、工具服务器、密钥和设置，且无法撤销。',
+      '这会删除这部手机上的所有对话、文档、角色、图片、服务商、工具服务器、密钥和设置，且无法恢复。',
     noBackup: '你还没有导出过备份',
     lastBackup: '上次备份：{{date}}',
     confirm: '清除',

@@ -7,10 +7,10 @@ export const chat: typeof english = {
   editProvider: '编辑服务商',
   empty: {
     title: '想聊点什么？',
-    description: '向 {{model}} 随意提问。对话只保存在这部手机上。',
-    documentsTitle: '关于“{{folder}}”提问',
-    documentsDescription_one: '回答可以参考此文件夹中的 {{count}} 份文档，并标明出处。',
-    documentsDescription_other: '回答可以参考此文件夹中的 {{count}} 份文档，并标明出处。',
+    description: '有问题尽管问 {{model}}。对话保存在这部手机上。',
+    documentsTitle: '就“{{folder}}”提问',
+    documentsDescription_one: '回答可以参考此文件夹中的 {{count}} 份文档，并注明来源。',
+    documentsDescription_other: '回答可以参考此文件夹中的 {{count}} 份文档，并注明来源。',
     destinations: '仅发送给 {{names}}',
     destinationsWithKey: '仅使用你的密钥发送给 {{names}}',
     nameSeparator: '、',
@@ -38,13 +38,13 @@ export const chat: typeof english = {
     metadataNote: '照片在保存或发送前会移除位置信息。',
   },
   notices: {
-    library: { title: '未开启照片权限', description: '请在系统设置中开启，才能添加图片。' },
-    camera: { title: '未开启相机权限', description: '请在系统设置中开启，才能拍照。' },
-    saving: { title: '照片权限已关闭', description: '请在“设置”中允许访问，以便保存图片。' },
+    library: { title: '未开启照片权限', description: '请在系统设置中开启，以便添加图片。' },
+    camera: { title: '未开启相机权限', description: '请在系统设置中开启，以便拍照。' },
+    saving: { title: '未开启照片权限', description: '请在系统设置中开启，以便保存图片。' },
     openSettings: '前往设置',
     noVision: {
       title: '{{model}} 无法识别图片',
-      description: '请切换到支持视觉的模型，或移除照片。',
+      description: '请切换到支持识图的模型，或移除照片。',
     },
     searchOrTools: {
       title: '搜索和工具不能同时使用',
@@ -59,7 +59,7 @@ export const chat: typeof english = {
   reply: {
     finished: '回复已完成',
     stopped: '已停止',
-    partialTextSaved: '已收到的内容已保存。{{description}}',
+    partialTextSaved: '已保存收到的内容。{{description}}',
     imagesDeleted: '这些图片已被删除。',
     thinking: '正在思考…',
     thought: '思考了 {{duration}}',
@@ -96,7 +96,7 @@ export const chat: typeof english = {
   parameters: {
     title: '参数',
     subtitle: '仅用于此对话 · {{model}}',
-    hint: '温度越低，回答越稳定、越贴近字面。',
+    hint: '温度越低，回答越稳定、越严谨。',
     systemPrompt: '系统提示词',
     systemPromptPlaceholder: '会追加在模型自带的提示词之后',
     reset: '全部重置',

@@ -15,7 +15,7 @@ export const images: typeof english = {
   noModel: {
     title: '还没有图片模型',
     description: '添加能生成图片的服务商，或在模型设置中开启“图片”。',
-    action: '打开服务商',
+    action: '前往服务商',
   },
   composer: {
     placeholder: '描述一张图片',
@@ -30,7 +30,7 @@ export const images: typeof english = {
   batch: {
     generating: '正在生成…',
     generatingImage: '正在生成图片 {{number}}',
-    progress: '已完成 {{savedCount}}/{{requestedCount}}',
+    progress: '已完成 {{savedCount}} / {{requestedCount}}',
     partial:
       '{{description}}{{requestedCount}} 张图片中已生成 {{savedCount}} 张，重试只会请求其余的图片。',
     editPrompt: '修改提示词',

@@ -9,7 +9,7 @@ export const knowledge: typeof english = {
   shortPage: '第 {{pageNumber}} 页',
   destination: {
     provider: '文档文本和你的提问会发送到 {{providerName}} 以生成向量。',
-    device: '索引和搜索都在本机完成，只有选出的段落和文件名会发送给对话所用的模型。',
+    device: '索引和搜索都在这部手机上完成，只有选出的段落和文件名会发送给对话所用的模型。',
   },
   menu: {
     delete: '删除知识库',
@@ -83,14 +83,14 @@ export const knowledge: typeof english = {
     removeMessage: 'Keyfold 将删除其副本和段落。之前的回答仍会保留所引用的段落。',
   },
   paste: {
-    name: '名称（可选）',
+    name: '名称（选填）',
     text: '文本',
     placeholder: '粘贴或输入文本',
     add: '添加文本',
   },
   password: {
     label: 'PDF 密码',
-    hint: '密码不会被保存。读取出的文本存放在本机，不再受该密码保护。',
+    hint: '密码不会被保存。提取的文本保存在这部手机上，不再受该密码保护。',
     unlock: '解锁',
   },
   encoding: {
@@ -165,7 +165,7 @@ export const knowledge: typeof english = {
   source: {
     position: '第 {{number, number}} / {{total, number}} 段',
     similarity: '相似度 {{score}}',
-    stored: '存储在本机',
+    stored: '保存在本机',
     removed: '文档已移除',
     copy: '复制段落',
     viewPage: '查看原页',

@@ -9,6 +9,6 @@ export const markdown: typeof english = {
     webTitle: '打开此链接？',
     emailTitle: '撰写邮件？',
     open: '打开',
-    failed: '此手机上没有可以打开该链接的应用',
+    failed: '这部手机上没有可以打开该链接的应用',
   },
 };

@@ -55,7 +55,7 @@ export const models: typeof english = {
     optional: '选填',
     inputPricePerMillionTokens: '输入',
     outputPricePerMillionTokens: '输出',
-    noPrice: '未填写',
+    noPrice: '未设价格',
     advanced: '高级',
     extraBody: '额外请求字段',
     extraBodyHint: '此 JSON 对象会加入每次对话请求。请勿在此填写密钥。',

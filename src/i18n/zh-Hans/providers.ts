@@ -45,7 +45,7 @@ export const providers: typeof english = {
     apiKey: 'API 密钥',
     requiredKeyPlaceholder: '粘贴你的密钥',
     optionalKeyPlaceholder: '选填',
-    keystoreNote: '你的密钥保存在本机的安全密钥库中。',
+    keystoreNote: '你的密钥保存在这部手机的安全密钥库中。',
   },
   headers: {
     title: '额外请求头',
@@ -58,7 +58,7 @@ export const providers: typeof english = {
     value: '请求头的值',
     add: '添加请求头',
     remove: '移除',
-    keystoreNote: '请求头的值保存在本机的安全密钥库中。',
+    keystoreNote: '请求头的值保存在这部手机的安全密钥库中。',
   },
   test: {
     start: '测试并获取模型',
@@ -84,7 +84,7 @@ export const providers: typeof english = {
   models: {
     title: '模型',
     titleWithCount: '模型 · {{modelCount, number}}',
-    empty: '暂无模型',
+    empty: '还没有模型',
     emptyUntested: '测试成功后，模型会显示在这里。',
     emptyConnected: '服务器未列出模型。请先加载模型，或添加模型 ID。',
     huggingFaceNote:
@@ -96,6 +96,6 @@ export const providers: typeof english = {
   delete: {
     action: '删除服务商',
     title: '删除“{{name}}”？',
-    message: '它的密钥和模型将从本机移除。使用过这些模型的对话会保留消息。',
+    message: '它的密钥和模型将从这部手机上移除。使用过这些模型的对话会保留消息。',
   },
 };

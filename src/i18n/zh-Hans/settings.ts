@@ -28,11 +28,11 @@ export const settings: typeof english = {
       },
       keys: {
         title: '密钥存放在安全密钥库',
-        description: '只有你选择包含密钥时，备份才会带上它们，并且一定加密。',
+        description: '只有你选择包含密钥时，密钥才会写入备份，且备份必定加密。',
       },
       network: {
         title: '连接谁，由你决定',
-        description: '请求发往你添加的主机，每一个都会列在“网络活动”中。',
+        description: '请求发往你添加的主机，每个主机都会列在“网络活动”中。',
       },
     },
     providerNote: '你发送给服务商或工具服务器的内容，适用对方的隐私政策。',

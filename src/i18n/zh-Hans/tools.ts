@@ -1,7 +1,7 @@
 import type { tools as english } from '../en/tools';
 
 export const tools: typeof english = {
-  status: { untested: '未测试', connecting: '连接中', connected: '已连接' },
+  status: { untested: '未测试', connecting: '正在连接', connected: '已连接' },
   toolCount_one: '{{count, number}} 个工具',
   toolCount_other: '{{count, number}} 个工具',
   list: {
@@ -10,7 +10,7 @@ export const tools: typeof english = {
     emptyDescription: '连接模型上下文协议（MCP）服务器后，模型可以在你批准后使用它的工具。',
     add: '添加工具服务器',
     enabled: '已启用',
-    disabled: '已关闭',
+    disabled: '已停用',
     failure: '无法连接到“{{name}}”',
     edit: '编辑服务器',
     note: '工具服务器使用模型上下文协议（MCP）。除非你为工具开启了自动批准，否则每次调用都会先询问你。',
@@ -22,12 +22,12 @@ export const tools: typeof english = {
     namePlaceholder: '我的工具',
     url: '地址',
     urlPlaceholder: 'https://example.com/mcp',
-    authValue: '认证请求头（可选）',
+    authValue: '认证请求头（选填）',
     authValuePlaceholder: 'Bearer 令牌',
     bearerHint: '多数服务器要求在令牌前加上“Bearer”和一个空格。',
     authHeaderName: '请求头名称',
     enabled: '启用',
-    disabledHint: '它的工具不会在对话中提供。',
+    disabledHint: '对话中将无法使用它的工具。',
     connect: '连接',
     reconnect: '重新连接',
     contacting: '正在连接 {{host}}',
@@ -42,9 +42,9 @@ export const tools: typeof english = {
     enableTool: '启用 {{name}}',
     note: '勾选的工具会提供给模型。自动批准的工具运行前不会询问你。',
     search: '搜索工具',
-    enabledCount: '已开启 {{enabledToolCount, number}} / {{toolCount, number}}',
-    enableAll: '全部开启',
-    disableAll: '全部关闭',
+    enabledCount: '已启用 {{enabledToolCount, number}} / {{toolCount, number}}',
+    enableAll: '全部启用',
+    disableAll: '全部停用',
     showAll: '显示全部 {{toolCount, number}} 个工具',
     empty: {
       notConnected: { title: '还没有工具', description: '连接成功后会显示在这里。' },
@@ -55,7 +55,7 @@ export const tools: typeof english = {
   delete: {
     action: '删除服务器',
     title: '删除“{{name}}”？',
-    message: '它的认证请求头和工具会从这部手机中移除。对话中的工具结果会保留。',
+    message: '它的认证请求头和工具将从这部手机上移除。对话中的工具结果会保留。',
   },
   approval: {
     title: '需要你批准',

@@ -9,7 +9,7 @@ export const chatErrors: ErrorTexts<ChatErrorCode> = {
   message_too_long: {
     title: 'Too long for this model',
     description:
-      'This needs about {{tokenCount}} tokens and {{tokenBudget}} fit. Shorten the message or the system prompt, or raise the context limit.',
+      'This needs about {{tokenCount, number}} tokens, but only {{tokenBudget, number}} fit. Shorten the message or the system prompt, or raise the context limit.',
   },
   too_many_images: {
     title: 'Too many photos',

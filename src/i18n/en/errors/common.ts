@@ -2,7 +2,7 @@ import type { CommonErrorCode } from '../../../core';
 import type { ErrorTexts } from '../../errorTexts';
 
 export const commonErrors: ErrorTexts<CommonErrorCode> = {
-  unexpected: { title: 'Something went wrong', description: 'That didn’t work. Please try again.' },
+  unexpected: { title: 'Something went wrong', description: 'That didn’t work. Try again.' },
   cancelled: { title: 'Stopped', description: 'This was stopped before it finished.' },
   not_found: { title: 'No longer here', description: 'This item has been deleted.' },
   database_open_failed: {

@@ -11,7 +11,7 @@ export const imageErrors: ErrorTexts<ImageErrorCode> = {
     description: 'The result is on {{host}}, and nothing was requested from there.',
   },
   image_download_failed: {
-    title: 'Couldn’t download the image',
+    title: 'Can’t download the image',
     description: '{{host}} answered {{status}}. Try again in a moment.',
   },
   image_too_large: {

@@ -43,7 +43,7 @@ export const knowledgeErrors: ErrorTexts<KnowledgeErrorCode> = {
   chunk_too_long: {
     title: 'Passage too long',
     description:
-      'The embedding model refused a passage of {{length}} characters. Lower “Chunk size” in Settings, then rebuild the index.',
+      'The embedding model refused a passage of {{length, number}} characters. Lower the chunk size in the knowledge base’s settings, then rebuild the index.',
   },
   dimension_mismatch: {
     title: 'Embedding size changed',

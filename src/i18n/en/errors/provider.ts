@@ -45,7 +45,7 @@ export const providerErrors: ErrorTexts<ProviderErrorCode> = {
     description: 'Turn off Tools in this chat, or switch to another model.',
   },
   vision_unsupported: {
-    title: 'This model can’t read images',
+    title: 'This model can’t see images',
     description: 'Turn off Vision in the model’s settings, or switch to another model.',
   },
   embeddings_unsupported: {
@@ -79,7 +79,7 @@ export const providerErrors: ErrorTexts<ProviderErrorCode> = {
     description: '{{host}} answered {{status}}. Its own message is under Details.',
   },
   reply_failed: {
-    title: 'The reply failed',
+    title: 'Reply failed',
     description: '{{host}} reported an error while answering. Try again.',
   },
   provider_response_invalid: {

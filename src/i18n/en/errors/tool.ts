@@ -37,7 +37,7 @@ export const toolErrors: ErrorTexts<ToolErrorCode> = {
     description:
       'The server keeps ending the session. Nothing was run. Restart the server, then reconnect.',
   },
-  tool_request_rejected: { title: 'Request rejected', description: 'The server said: {{message}}' },
+  tool_request_rejected: { title: 'Request refused', description: 'The server said: {{message}}' },
   tool_input_unsupported: {
     title: 'Tool needs more input',
     description: 'The tool asked a question of its own, which Keyfold can’t show.',
@@ -45,7 +45,7 @@ export const toolErrors: ErrorTexts<ToolErrorCode> = {
   tool_definitions_too_long: {
     title: 'Too many tools for this model',
     description:
-      'With its tools, this needs about {{tokenCount, number}} tokens and {{tokenBudget, number}} fit. Turn some off in Settings → Tool servers, or raise the context limit.',
+      'With its tools, this needs about {{tokenCount, number}} tokens, but only {{tokenBudget, number}} fit. Turn some off in Settings → Tool servers, or raise the context limit.',
   },
   tool_unavailable: {
     title: 'Tool not available',

@@ -8,7 +8,7 @@ export const backupErrors: ErrorTexts<BackupErrorCode> = {
   },
   archive_too_new: {
     title: '请先更新 Keyfold',
-    description: '此备份由更新版本的 Keyfold 导出。请更新应用后重新导入。现有数据未被更改。',
+    description: '此备份由较新版本的 Keyfold 导出。请更新应用后重新导入。现有数据未被更改。',
   },
   archive_too_large: {
     title: '备份过大',

@@ -6,7 +6,7 @@ export const chatErrors: ErrorTexts<ChatErrorCode> = {
   message_too_long: {
     title: '超出模型的长度上限',
     description:
-      '约需 {{tokenCount}} 个 token，但只能容纳 {{tokenBudget}} 个。请缩短消息或系统提示词，或调高上下文上限。',
+      '约需 {{tokenCount, number}} 个 token，但只能容纳 {{tokenBudget, number}} 个。请缩短消息或系统提示词，或调高上下文上限。',
   },
   too_many_images: { title: '照片太多', description: '每条消息最多可添加 {{maxCount}} 张照片。' },
   reply_in_progress: { title: '回复仍在生成', description: '请等待回复完成，或先停止生成。' },

@@ -31,7 +31,7 @@ export const httpErrors: ErrorTexts<HttpErrorCode> = {
       '{{host}} 在 {{seconds}} 秒内没有返回任何内容。请确认它正在运行且手机可以访问，然后重试。',
   },
   origin_not_allowed: {
-    title: '地址不被允许',
+    title: '不允许访问该地址',
     description: '{{host}} 要求 Keyfold 访问 {{target}}。Keyfold 只会访问你填写的地址。',
   },
   redirect_refused: {

@@ -32,7 +32,7 @@ export const knowledgeErrors: ErrorTexts<KnowledgeErrorCode> = {
   chunk_too_long: {
     title: '段落过长',
     description:
-      '嵌入模型拒绝了一个 {{length}} 字符的段落。请在设置中调小“段落长度”，然后重建索引。',
+      '嵌入模型拒绝了一个长 {{length, number}} 个字符的段落。请在知识库设置中调小“段落长度”，然后重建索引。',
   },
   dimension_mismatch: {
     title: '向量维度已改变',

@@ -19,16 +19,16 @@ export const providerErrors: ErrorTexts<ProviderErrorCode> = {
     description: '你在 {{host}} 的账户余额不足。请充值，或换用其他模型。',
   },
   region_unsupported: {
-    title: '你所在的地区不可用',
+    title: '所在地区不受支持',
     description: '{{host}} 不向你当前所在的地区提供服务。请换用其他服务商的模型。',
   },
   context_too_long: {
     title: '内容超出模型的上下文长度',
-    description: '请在模型设置中调低上下文上限以少发送一些历史消息，或新建对话。',
+    description: '请在模型设置中调低上下文上限，减少发送的历史消息，或新建对话。',
   },
   input_too_large: {
     title: '段落过长',
-    description: '该嵌入模型无法一次处理这么多文本。请在知识库设置中调低分块大小。',
+    description: '该嵌入模型无法一次处理这么多文本。请在知识库设置中调小“段落长度”。',
   },
   model_unknown: {
     title: '模型不可用',
@@ -36,11 +36,11 @@ export const providerErrors: ErrorTexts<ProviderErrorCode> = {
   },
   tools_unsupported: {
     title: '该模型无法使用工具',
-    description: '请在此对话中关闭工具，或换用其他模型。',
+    description: '请在此对话中关闭“工具”，或换用其他模型。',
   },
   vision_unsupported: {
     title: '该模型无法识别图片',
-    description: '请在模型设置中关闭视觉能力，或换用其他模型。',
+    description: '请在模型设置中关闭“识图”，或换用其他模型。',
   },
   embeddings_unsupported: {
     title: '无法生成嵌入向量',
@@ -53,7 +53,7 @@ export const providerErrors: ErrorTexts<ProviderErrorCode> = {
   },
   endpoint_not_found: {
     title: '该地址下没有接口',
-    description: '{{host}} 返回了 {{status}}。请检查基础 URL，它通常以 /v1 结尾。',
+    description: '{{host}} 返回了 {{status}}。请检查接口地址，它通常以 /v1 结尾。',
   },
   provider_overloaded: {
     title: '服务商繁忙',
@@ -77,7 +77,7 @@ export const providerErrors: ErrorTexts<ProviderErrorCode> = {
   },
   provider_response_invalid: {
     title: '无法识别的响应',
-    description: '{{host}} 的响应与此类服务商的格式不符。请检查基础 URL。',
+    description: '{{host}} 的响应与此类服务商的格式不符。请检查接口地址。',
   },
   display_name_required: { title: '需要名称', description: '请输入名称。' },
   display_name_too_long: { title: '名称过长', description: '请使用更短的名称。' },
