@@ -7,6 +7,12 @@ test('reads the system clipboard', async () => {
   expect(await clipboard.getText()).toBe('pasted');
 });
 
+test('reads an Android clip without text as an empty string', async () => {
+  nativeModules.RNCClipboard.getString.mockResolvedValueOnce('null');
+
+  expect(await clipboard.getText()).toBe('');
+});
+
 test('writes the system clipboard', () => {
   clipboard.setText('copied');
 
