@@ -1,4 +1,4 @@
-import { createId, throwIfCancelled, yieldToEventLoop } from '../../core';
+import { createAscendingId, throwIfCancelled, yieldToEventLoop } from '../../core';
 import type { SqlExecutor } from '../../database';
 import { createSearchText } from '../../text';
 import { splitIntoChunks } from '../chunking/splitIntoChunks';
@@ -26,7 +26,7 @@ export async function chunkSections(
     const section = await findDocumentSection(database, document.id, ordinal);
     if (!section) break;
     const chunks = splitIntoChunks(section.text, knowledgeBase).map((text, index) => ({
-      id: createId(),
+      id: createAscendingId(),
       documentId: document.id,
       ordinal: chunkCount + index,
       pageNumber: section.pageNumber,
