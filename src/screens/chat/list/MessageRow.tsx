@@ -2,6 +2,7 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import type { MessageGroup } from '../../../chat';
 import { Badge, ErrorBanner, ErrorBoundary } from '../../../components';
@@ -48,7 +49,15 @@ export const MessageRow = memo(function MessageRow({
       </ErrorBoundary>
     </View>
   );
-});
+}, arePropsEqual);
+
+/** Each read of the branch gives every row a new `group` object, although few of them change. */
+function arePropsEqual(
+  { group, ...props }: MessageRowProps,
+  { group: nextGroup, ...nextProps }: MessageRowProps
+): boolean {
+  return shallowEqual(props, nextProps) && JSON.stringify(group) === JSON.stringify(nextGroup);
+}
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   row: { paddingHorizontal: spacing.screenMargin, paddingVertical: spacing.space8 },

@@ -4,11 +4,10 @@ import { View } from 'react-native';
 import { isUnfinished, type MessageGroup } from '../../../chat';
 import { MAX_TOOL_ROUNDS } from '../../../core';
 import { useAppSelector } from '../../../state/hooks';
-import { selectAwaitingMessageIds } from '../../../state/turnsSlice';
+import { selectAwaitingMessageIds, selectChatActivity } from '../../../state/turnsSlice';
 import { createStyles } from '../../../theme';
 import { ToolRoundLimitNotice } from '../../tools/ToolRoundLimitNotice';
 import { useMessageList } from '../list/messageListContext';
-import { useChatActivity } from '../turnHooks';
 import { AwaitingCalls } from './AwaitingCalls';
 import { useLoadedMessages, useMessage } from './messageHooks';
 import { MessagePlaceholder } from './MessagePlaceholder';
@@ -25,12 +24,12 @@ export function AssistantReply({ group, isLast }: { group: MessageGroup; isLast:
   const lastMessage = useMessage(requestIds.at(-1) ?? group[0].id);
   const messages = useLoadedMessages(requestIds);
   const awaitingIds = useAppSelector(state => selectAwaitingMessageIds(state, chatId));
-  const isBusy = useChatActivity(chatId) !== 'idle';
+  const isBusy = useAppSelector(state => isLast && selectChatActivity(state, chatId) !== 'idle');
   if (!lastMessage) return <MessagePlaceholder />;
 
   const endsWithToolRound = lastMessage.toolCalls.length > 0;
   // A finished reply is still the last row for a moment after the next turn has started.
-  const isRunning = isBusy && isLast && (isUnfinished(lastMessage) || endsWithToolRound);
+  const isRunning = isBusy && (isUnfinished(lastMessage) || endsWithToolRound);
   const isStopped = !isRunning && (lastMessage.state === 'cancelled' || endsWithToolRound);
   const shownEntries = group.filter(({ id }) => !awaitingIds.includes(id));
   return (
