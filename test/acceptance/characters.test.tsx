@@ -111,6 +111,7 @@ describe('import', () => {
     await importFiles(app, version1File, plainImageFile);
     await app.user.press(await screen.findByText(/^Version 1 card/));
     await waitFor(() => expect(screen.queryByText('Imported 1 of 2 cards')).not.toBeOnTheScreen());
+    await screen.findByRole('button', { name: 'Save' });
 
     await pressButton(app.user, 'Back');
 

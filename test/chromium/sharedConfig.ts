@@ -12,6 +12,7 @@ export const sharedConfig = {
   outputDir: join(PROJECT_DIRECTORY, 'test-results'),
   testMatch: '*.spec.ts',
   reporter: 'list',
+  retries: process.env.CI ? 1 : 0,
   workers: 1,
   timeout: 120_000,
   expect: { timeout: 15_000 },

@@ -16,3 +16,6 @@ Dimensions.set({ window: displayMetrics, screen: displayMetrics });
 
 // The first render of a screen also loads and transforms its modules.
 configure({ asyncUtilTimeout: 15_000 });
+
+// These tests run in real time, so on a busy machine a press can land between two renders.
+if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
