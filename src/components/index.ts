@@ -41,6 +41,7 @@ export { getRowPosition, ListGroup, RowDivider, type RowPosition } from './lists
 export { ListItem } from './lists/ListItem';
 export { Footnote, Section, SectionHeader } from './lists/Section';
 export { RadioRow, Switch, SwitchRow } from './lists/selectionRows';
+export { SuggestionList } from './lists/SuggestionList';
 export { BottomSheet } from './overlays/BottomSheet';
 export { ConfirmDialog } from './overlays/ConfirmDialog';
 export { Dialog } from './overlays/Dialog';

@@ -2,8 +2,9 @@ import { createContext, useContext, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { createNavigationTheme } from './libraryThemes';
-import { LARGE_FONT_SCALE } from './metrics';
+import { LARGE_FONT_SCALE, MAX_FONT_SCALE, NARROW_WINDOW_WIDTH } from './metrics';
 import type { Theme } from './theme';
+import type { TextVariant } from './typography';
 
 export const ThemeContext = createContext<Theme | null>(null);
 
@@ -20,6 +21,22 @@ export function useNavigationTheme() {
 
 export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+}
+
+/** Whether the window is narrow relative to the size of its text. */
+export function useIsNarrowWindow(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < NARROW_WINDOW_WIDTH;
+}
+
+/** The factor by which the system enlarges text, for the views that must grow with it. */
+export function useFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+}
+
+/** The height of one line of `variant` at the current font scale. */
+export function useLineHeight(variant: TextVariant): number {
+  return useTheme().typography[variant].lineHeight * useFontScale();
 }
 
 /** Returns a `useStyles` hook. Its style sheet is built once per theme, not once per component. */

@@ -31,5 +31,10 @@ export const opacity = { pressed: 0.7, disabled: 0.45 };
 
 export const shadows = { floating: '0 6px 20px rgba(0, 0, 0, 0.24)' };
 
+export const MAX_FONT_SCALE = 2;
+
 /** Bar labels stop growing at this font scale. Above it, side-by-side content stacks. */
 export const LARGE_FONT_SCALE = 1.3;
+
+/** A window is narrow below this width, at a font scale of 1. */
+export const NARROW_WINDOW_WIDTH = 350;

@@ -5,6 +5,7 @@ import {
   createStyles,
   tones,
   useIsLargeText,
+  useIsNarrowWindow,
   useTheme,
   type ColorName,
   type Theme,
@@ -61,7 +62,12 @@ export function Button({
       aria-busy={loading}
       disabled={disabled || loading}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.target, pressed && styles.pressed, style]}
+      style={({ pressed }) => [
+        styles.target,
+        compact && styles.compactTarget,
+        pressed && styles.pressed,
+        style,
+      ]}
     >
       <View style={[styles.surface, compact ? styles.compact : styles.regular, surfaceColors]}>
         {loading ? (
@@ -83,13 +89,17 @@ export function Button({
   );
 }
 
-/** Lays buttons out side by side at equal widths, or stacked when the text is large. */
+/**
+ * Lays buttons out side by side at equal widths, or stacked when the text is large. In a narrow
+ * window the labels set the widths, and the buttons stack only if they do not fit.
+ */
 export function ButtonPair({ children }: { children: ReactNode }) {
   const styles = useStyles();
+  const itemStyle = useIsNarrowWindow() ? styles.labelWidthItem : styles.equalWidthItem;
   if (useIsLargeText()) return <View style={styles.stack}>{children}</View>;
   return (
     <View style={styles.pair}>
-      {Children.map(children, child => child && <View style={styles.pairItem}>{child}</View>)}
+      {Children.map(children, child => child && <View style={itemStyle}>{child}</View>)}
     </View>
   );
 }
@@ -134,21 +144,23 @@ const useStyles = createStyles(({ opacity, radius, sizes, spacing }) => ({
     maxWidth: '100%',
     justifyContent: 'center',
   },
+  // Keeps wrapped rows apart when large text makes the surface taller than the touch target.
+  compactTarget: { paddingVertical: spacing.space4 },
   pressed: { opacity: opacity.pressed },
   surface: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.space12,
-    paddingVertical: spacing.space4,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  regular: { minHeight: sizes.button, gap: spacing.space8 },
-  compact: { minHeight: 36, gap: 6 },
+  regular: { minHeight: sizes.button, gap: spacing.space8, paddingVertical: spacing.space8 },
+  compact: { minHeight: 36, gap: 6, paddingVertical: spacing.space4 },
   label: { flexShrink: 1 },
   stack: { gap: spacing.space8 },
-  pair: { flexDirection: 'row', alignItems: 'center', gap: spacing.space8 },
-  pairItem: { flex: 1 },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.space8 },
+  equalWidthItem: { flex: 1 },
+  labelWidthItem: { flexGrow: 1, flexShrink: 1 },
 }));

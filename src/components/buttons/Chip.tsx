@@ -1,10 +1,10 @@
+import type { ReactNode } from 'react';
 import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyles } from '../../theme';
 import { useHaptics } from '../primitives/haptics';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
-import type { ReactNode } from 'react';
 
 interface ChipProps {
   label: string;
@@ -86,12 +86,13 @@ export function Chip({
   );
 }
 
-const useStyles = createStyles(({ colors, opacity, radius, sizes }) => ({
+const useStyles = createStyles(({ colors, opacity, radius, sizes, spacing }) => ({
   target: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: 2,
   },
   pressed: { opacity: opacity.pressed },
   dimmed: { opacity: opacity.disabled },
@@ -101,7 +102,8 @@ const useStyles = createStyles(({ colors, opacity, radius, sizes }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 5,
-    paddingHorizontal: 8,
+    paddingHorizontal: spacing.space8,
+    paddingVertical: spacing.space4,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colors.border,

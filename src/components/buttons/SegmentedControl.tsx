@@ -1,6 +1,6 @@
 import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createStyles } from '../../theme';
+import { createStyles, LARGE_FONT_SCALE } from '../../theme';
 import { useHaptics } from '../primitives/haptics';
 import { Text } from '../primitives/Text';
 
@@ -51,6 +51,7 @@ export function SegmentedControl<Value extends string | number>({
                   font={isSelected ? 'semiBold' : 'medium'}
                   color={isSelected ? 'accent' : 'textSecondary'}
                   align="center"
+                  maxFontSizeMultiplier={LARGE_FONT_SCALE}
                 >
                   {option.label}
                 </Text>

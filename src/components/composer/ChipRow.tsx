@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { sumBy } from '../../core';
-import { useTheme } from '../../theme';
+import { LARGE_FONT_SCALE, useTheme } from '../../theme';
+import { MaxFontScaleContext } from '../primitives/Text';
 
 export interface RowChip {
   key: string;
@@ -16,7 +17,11 @@ export function ChipRow({ chips }: { chips: RowChip[] }) {
   const { i18n } = useTranslation();
   const { fontScale } = useWindowDimensions();
   // A compact chip cannot report the width of its label, so the row is measured again from the start.
-  return <MeasuredRow key={`${i18n.language} ${fontScale}`} chips={chips} />;
+  return (
+    <MaxFontScaleContext value={LARGE_FONT_SCALE}>
+      <MeasuredRow key={`${i18n.language} ${fontScale}`} chips={chips} />
+    </MaxFontScaleContext>
+  );
 }
 
 function MeasuredRow({ chips }: { chips: RowChip[] }) {

@@ -8,9 +8,10 @@ interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconComponent;
+  numberOfLines?: number;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
+export function Badge({ label, tone = 'neutral', icon, numberOfLines = 1 }: BadgeProps) {
   const { colors } = useTheme();
   const styles = useStyles();
   const { foreground, container } = tones[tone];
@@ -21,7 +22,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
         variant="caption"
         font="semiBold"
         color={foreground}
-        numberOfLines={1}
+        numberOfLines={numberOfLines}
         style={styles.label}
       >
         {label}
@@ -38,7 +39,7 @@ const useStyles = createStyles(({ radius, spacing }) => ({
     alignItems: 'center',
     gap: spacing.space4,
     paddingHorizontal: spacing.space8,
-    borderRadius: radius.full,
+    borderRadius: radius.sheet,
   },
   label: { flexShrink: 1 },
 }));

@@ -7,7 +7,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createStyles, tones, useIsLargeText, useTheme, type Tone } from '../../theme';
+import {
+  createStyles,
+  tones,
+  useIsLargeText,
+  useLineHeight,
+  useTheme,
+  type Tone,
+} from '../../theme';
 import { Button, type ButtonProps } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
 import { Icon, type IconComponent } from '../primitives/Icon';
@@ -57,9 +64,10 @@ export function Banner({
   children,
 }: BannerProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, spacing } = useTheme();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const titleLineHeight = useLineHeight('body');
   const { foreground, container } = tones[tone];
   const inlineAction = isLargeText ? undefined : trailingAction;
   const bottomActions = isLargeText && trailingAction ? [trailingAction, ...actions] : actions;
@@ -73,7 +81,13 @@ export function Banner({
         { backgroundColor: colors[container] },
       ]}
     >
-      {loading ? <Spinner size={20} color={foreground} /> : <Icon icon={icon} color={foreground} />}
+      <View style={[styles.icon, { height: titleLineHeight }]}>
+        {loading ? (
+          <Spinner size={20} color={foreground} />
+        ) : (
+          <Icon icon={icon} color={foreground} />
+        )}
+      </View>
       <View style={styles.body}>
         <View
           accessible
@@ -81,7 +95,11 @@ export function Banner({
           aria-live={silent ? 'off' : 'polite'}
           style={styles.texts}
         >
-          <Text font="semiBold" color={tone === 'neutral' ? 'textPrimary' : foreground}>
+          <Text
+            font="semiBold"
+            color={tone === 'neutral' ? 'textPrimary' : foreground}
+            style={onDismiss && styles.dismissibleTitle}
+          >
             {title}
           </Text>
           {!!description && (
@@ -111,7 +129,7 @@ export function Banner({
           label={t('dismiss')}
           size={18}
           onPress={onDismiss}
-          style={styles.dismissButton}
+          style={[styles.dismissButton, { minHeight: titleLineHeight + 2 * spacing.space12 }]}
         />
       )}
     </View>
@@ -127,6 +145,7 @@ const useStyles = createStyles(({ radius, spacing }) => ({
     borderRadius: radius.card,
   },
   centered: { alignItems: 'center', paddingVertical: 10 },
+  icon: { justifyContent: 'center' },
   body: { flex: 1, gap: spacing.space8 },
   texts: { gap: 2 },
   actions: {
@@ -136,5 +155,6 @@ const useStyles = createStyles(({ radius, spacing }) => ({
     columnGap: spacing.space8,
     marginVertical: -spacing.space4,
   },
-  dismissButton: { margin: -spacing.space12 },
+  dismissibleTitle: { marginRight: spacing.space32 },
+  dismissButton: { position: 'absolute', top: 0, right: 2 },
 }));

@@ -9,14 +9,20 @@ interface QueryStatusProps {
   query: { error?: unknown; refetch: () => unknown };
   /** Omits the screen margin, for use inside content that already has it. */
   inline?: boolean;
+  /** `SkeletonBlock`s in the shape of the content. Defaults to list rows. */
+  skeleton?: ReactNode;
 }
 
 /** What a query without data shows: a skeleton, or its error with Retry. */
-export function QueryStatus({ query, inline }: QueryStatusProps) {
+export function QueryStatus({ query, inline, skeleton }: QueryStatusProps) {
   const contentStyle = useListContentStyle();
   return (
     <View style={!inline && contentStyle}>
-      {query.error ? <ErrorBanner error={query.error} onRetry={query.refetch} /> : <Skeleton />}
+      {query.error ? (
+        <ErrorBanner error={query.error} onRetry={query.refetch} />
+      ) : (
+        <Skeleton>{skeleton}</Skeleton>
+      )}
     </View>
   );
 }
@@ -27,9 +33,9 @@ interface QueryViewProps<Data> extends QueryStatusProps {
 }
 
 /** Renders `children` with the query's data, and `QueryStatus` until there is any. */
-export function QueryView<Data>({ query, inline, children }: QueryViewProps<Data>) {
+export function QueryView<Data>({ query, children, ...statusProps }: QueryViewProps<Data>) {
   return query.data === undefined ? (
-    <QueryStatus query={query} inline={inline} />
+    <QueryStatus query={query} {...statusProps} />
   ) : (
     children(query.data)
   );

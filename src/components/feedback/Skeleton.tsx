@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
@@ -13,6 +13,7 @@ import { ListGroup } from '../lists/ListGroup';
 
 const APPEARANCE_DELAY_MS = 200;
 const PULSE_DURATION_MS = 900;
+const ROW_COUNT = 3;
 
 /** A pulsing placeholder. Reanimated keeps it static when the user prefers reduced motion. */
 export function SkeletonBlock({ style }: { style: StyleProp<ViewStyle> }) {
@@ -25,10 +26,9 @@ export function SkeletonBlock({ style }: { style: StyleProp<ViewStyle> }) {
   return <Animated.View style={[styles.block, style, pulseStyle]} />;
 }
 
-/** Placeholder list rows. They appear after 200 ms, so that a fast read shows no flash. */
-export function Skeleton({ rowCount = 3 }: { rowCount?: number }) {
+/** Shows `children`, or placeholder list rows, after 200 ms, so that a fast read shows no flash. */
+export function Skeleton({ children = <SkeletonRows /> }: { children?: ReactNode }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [isVisible, setIsVisible] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setIsVisible(true), APPEARANCE_DELAY_MS);
@@ -38,18 +38,25 @@ export function Skeleton({ rowCount = 3 }: { rowCount?: number }) {
 
   return (
     <View accessible role="progressbar" aria-label={t('loading')}>
-      <ListGroup>
-        {Array.from({ length: rowCount }, (_, index) => (
-          <View key={index} style={styles.row}>
-            <SkeletonBlock style={styles.tile} />
-            <View style={styles.lines}>
-              <SkeletonBlock style={styles.title} />
-              <SkeletonBlock style={styles.subtitle} />
-            </View>
-          </View>
-        ))}
-      </ListGroup>
+      {children}
     </View>
+  );
+}
+
+function SkeletonRows() {
+  const styles = useStyles();
+  return (
+    <ListGroup>
+      {Array.from({ length: ROW_COUNT }, (_, index) => (
+        <View key={index} style={styles.row}>
+          <SkeletonBlock style={styles.tile} />
+          <View style={styles.lines}>
+            <SkeletonBlock style={styles.title} />
+            <SkeletonBlock style={styles.subtitle} />
+          </View>
+        </View>
+      ))}
+    </ListGroup>
   );
 }
 

@@ -12,7 +12,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar as PaperSnackbar } from 'react-native-paper';
 
 import { useTranslateError } from '../../i18n';
-import { createStyles, tones, type Tone } from '../../theme';
+import { createStyles, tones, useIsLargeText, type Tone } from '../../theme';
 import { Button, type Action } from '../buttons/Button';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
@@ -90,12 +90,23 @@ function Snackbar({
   onDismiss,
 }: SnackbarMessage & { offset: number | null; onDismiss: () => void }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   useVoiceOverAnnouncement(title);
 
   function runAction() {
     onDismiss();
     action?.onPress();
   }
+
+  const actionButton = action && (
+    <Button
+      label={action.label}
+      variant="text"
+      compact
+      onPress={runAction}
+      style={isLargeText ? styles.stackedAction : styles.inlineAction}
+    />
+  );
 
   return (
     <KeyboardStickyView style={[styles.container, offset !== null && { bottom: offset }]}>
@@ -118,16 +129,9 @@ function Snackbar({
               </Text>
             )}
           </View>
-          {action && (
-            <Button
-              label={action.label}
-              variant="text"
-              compact
-              onPress={runAction}
-              style={styles.action}
-            />
-          )}
+          {!isLargeText && actionButton}
         </View>
+        {isLargeText && actionButton}
       </PaperSnackbar>
     </KeyboardStickyView>
   );
@@ -153,5 +157,6 @@ const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
   content: { marginHorizontal: spacing.rowPadding, marginVertical: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.space12 },
   texts: { flex: 1, paddingVertical: 13 },
-  action: { maxWidth: '45%', marginHorizontal: -spacing.space12 },
+  inlineAction: { maxWidth: '45%', marginHorizontal: -spacing.space12 },
+  stackedAction: { alignSelf: 'flex-end', marginTop: -spacing.space12 },
 }));

@@ -1,10 +1,10 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 
 import { useFormatters } from '../../i18n';
-import { createStyles, useTheme } from '../../theme';
+import { createStyles, useFontScale, useTheme } from '../../theme';
 import { Badge } from '../feedback/Badge';
 import { RowDivider } from '../lists/ListGroup';
 import { Text } from '../primitives/Text';
@@ -39,6 +39,10 @@ export interface NumberFieldProps {
 }
 
 const DIGIT_WIDTH = 9;
+/** Extends the 22-high badge to a touch target of 48, the height of a one-line row. */
+const LABEL_PADDING = 13;
+/** The number pads of iOS have no minus sign. */
+const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 /** A numeric setting, as a row of a `ListGroup`. */
 export function NumberField({
@@ -60,13 +64,14 @@ export function NumberField({
 }: NumberFieldProps & { children?: ReactNode }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { spacing } = useTheme();
   const styles = useStyles();
   const [typedText, setTypedText] = useState<string | null>(null);
   const { isFocused, focusHandlers } = useFocusState({ onBlur: finishEditing });
 
   const isInteger = fractionDigits === 0;
+  const unsignedKeyboardType = isInteger ? 'number-pad' : 'decimal-pad';
   const isValid =
     value === null
       ? optional
@@ -149,7 +154,7 @@ export function NumberField({
             value={text}
             onChangeText={handleChangeText}
             placeholder={unsetText}
-            inputMode={isInteger ? 'numeric' : 'decimal'}
+            keyboardType={min < 0 ? SIGNED_KEYBOARD_TYPE : unsignedKeyboardType}
             enterKeyHint="done"
             selectTextOnFocus
             style={styles.input}
@@ -198,8 +203,10 @@ const useStyles = createStyles(
       flexWrap: 'wrap',
       alignItems: 'center',
       columnGap: spacing.space8,
+      rowGap: spacing.space4,
+      paddingVertical: LABEL_PADDING,
     },
-    badgeTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+    badgeTarget: { marginVertical: -LABEL_PADDING, paddingVertical: LABEL_PADDING },
     pressed: { opacity: opacity.pressed },
     inputArea: { maxWidth: '60%' },
     inputFill: {

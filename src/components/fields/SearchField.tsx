@@ -4,7 +4,7 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createStyles } from '../../theme';
+import { createStyles, LARGE_FONT_SCALE } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
 import { IsInOverlayContext } from '../overlays/Overlay';
 import { Icon } from '../primitives/Icon';
@@ -34,6 +34,7 @@ export function SearchField({ style, ...inputProps }: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={LARGE_FONT_SCALE}
         style={styles.input}
         {...inputProps}
         {...focusHandlers}

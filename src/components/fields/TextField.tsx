@@ -55,16 +55,17 @@ export function TextField({
     <View>
       <RowDivider inset={spacing.rowPadding} />
       <View style={styles.row}>
-        <View style={styles.column}>
-          <Text
-            aria-hidden
-            variant="caption"
-            color={isHighlighted ? highlightColor : 'textTertiary'}
-            style={styles.label}
-          >
-            {label}
-          </Text>
-          <View style={!inputProps.multiline && styles.inputArea}>
+        <View style={[styles.column, !!trailing && styles.columnBeforeTrailing]}>
+          <View style={styles.label}>
+            <Text
+              aria-hidden
+              variant="caption"
+              color={isHighlighted ? highlightColor : 'textTertiary'}
+            >
+              {label}
+            </Text>
+          </View>
+          <View style={inputProps.multiline ? styles.multilineInputArea : styles.inputArea}>
             <TextInput
               aria-label={label}
               accessibilityHint={error ?? hint}
@@ -106,14 +107,28 @@ export function TextField({
 
 /** A single-line input extends this far up over its label, so that the whole row focuses it. */
 const LABEL_OVERLAP = 28;
+/** A multiline input extends only behind the opaque label, which hides the text that scrolls up. */
+const MULTILINE_LABEL_OVERLAP = 18;
 
 const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.rowPadding },
   column: { flex: 1 },
-  label: { paddingTop: 10, paddingBottom: 2 },
+  columnBeforeTrailing: { marginRight: spacing.space8 },
+  label: {
+    zIndex: 1,
+    marginTop: 10,
+    paddingBottom: 2,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
   inputArea: { marginTop: -LABEL_OVERLAP },
   input: { minHeight: sizes.twoLineRow, paddingTop: LABEL_OVERLAP, paddingBottom: spacing.space8 },
-  multilineInput: { maxHeight: 240, paddingTop: 0, marginBottom: spacing.space8 },
+  multilineInputArea: { marginTop: -MULTILINE_LABEL_OVERLAP },
+  multilineInput: {
+    maxHeight: 266,
+    paddingTop: MULTILINE_LABEL_OVERLAP,
+    paddingBottom: spacing.space8,
+  },
   mask: {
     ...StyleSheet.absoluteFill,
     top: LABEL_OVERLAP,

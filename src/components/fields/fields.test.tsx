@@ -38,6 +38,12 @@ describe('SliderField', () => {
     expect(onCommit.mock.calls).toEqual([[1.25]]);
   });
 
+  test('offers a keyboard with a minus sign when min is negative', () => {
+    const { input } = renderTemperatureField({ min: -2 });
+
+    expect(input).toHaveProp('keyboardType', 'numbers-and-punctuation');
+  });
+
   test('commits a typed value when it unmounts without a blur', () => {
     const { input, onCommit } = renderTemperatureField();
     fireEvent.changeText(input, '1.5');

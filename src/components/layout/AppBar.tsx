@@ -153,6 +153,7 @@ const useStyles = createStyles(({ colors, opacity, sizes, spacing }) => ({
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     marginRight: spacing.space4,
+    paddingVertical: spacing.space4,
   },
   pressed: { opacity: opacity.pressed },
   addButton: { marginRight: spacing.space12 },

@@ -44,15 +44,21 @@ export function ActivityRow({
     <View style={styles.summary}>
       <RowDivider inset={TITLE_INSET} />
       {loading ? <Spinner size={16} /> : <Icon icon={icon} size={16} color="textTertiary" />}
-      <Text variant="bodySmall" color="textSecondary" numberOfLines={2} style={styles.title}>
-        {title}
-      </Text>
-      {trailing}
-      {!!detail && (
-        <Text variant="caption" color="textTertiary">
-          {detail}
+      <View style={styles.texts}>
+        <Text variant="bodySmall" color="textSecondary" numberOfLines={2} style={styles.title}>
+          {title}
         </Text>
-      )}
+        {(!!trailing || !!detail) && (
+          <View style={styles.status}>
+            {trailing}
+            {!!detail && (
+              <Text variant="caption" color="textTertiary">
+                {detail}
+              </Text>
+            )}
+          </View>
+        )}
+      </View>
       {!!children && (
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={16} color="textTertiary" />
       )}
@@ -83,7 +89,17 @@ const useStyles = createStyles(({ radius, sizes, spacing }) => ({
     gap: spacing.space8,
     paddingHorizontal: spacing.space12,
   },
-  title: { flex: 1, marginVertical: spacing.space8 },
+  // The status wraps below the title when both do not fit on one line.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.space8,
+    paddingVertical: spacing.space8,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.space4 },
   content: {
     gap: spacing.space8,
     paddingHorizontal: spacing.space12,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityProps } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { createStyles, useIsLargeText } from '../../theme';
+import { createStyles, useIsLargeText, useIsNarrowWindow } from '../../theme';
 import { useHaptics } from '../primitives/haptics';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
@@ -26,6 +26,8 @@ export interface RowContentProps {
   value?: string;
   /** Content that is not interactive, such as a badge. */
   trailing?: ReactNode;
+  /** An icon or a spinner. Unlike `trailing`, it never moves below the title. */
+  accessory?: ReactNode;
   chevron?: boolean;
   /** Colours the title and the icon. */
   tone?: 'accent' | 'error';
@@ -101,6 +103,7 @@ function RowContent({
   leading,
   value,
   trailing,
+  accessory,
   chevron,
   tone,
   mono,
@@ -109,11 +112,24 @@ function RowContent({
 }: RowContentProps & { hasControl: boolean }) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
+  const isStacked = isLargeText || (isNarrowWindow && !!leading && !!subtitle);
   const lineLimit = (isLargeText ? numberOfLines * 2 : numberOfLines) || undefined;
+  const captionText = !!caption && (
+    <Text variant="caption" color="textTertiary" style={!isLargeText && styles.inlineCaption}>
+      {caption}
+    </Text>
+  );
   const trailingContent = (!!value || !!trailing) && (
-    <View style={[styles.trailing, !isLargeText && styles.trailingInline]}>
+    <View style={[styles.trailing, isStacked ? styles.trailingStacked : styles.trailingInline]}>
       {!!value && (
-        <Text variant="bodySmall" color="textTertiary" numberOfLines={1} style={styles.shrinkable}>
+        <Text
+          variant="bodySmall"
+          color="textTertiary"
+          align={isStacked ? 'left' : 'right'}
+          numberOfLines={2}
+          style={styles.shrinkable}
+        >
           {value}
         </Text>
       )}
@@ -145,21 +161,19 @@ function RowContent({
               {title}
             </Text>
             {titleAccessory}
-            {!!caption && (
-              <Text variant="caption" color="textTertiary" style={styles.caption}>
-                {caption}
-              </Text>
-            )}
+            {!isLargeText && captionText}
           </View>
           {!!subtitle && (
             <Text variant="footnote" color="textTertiary" numberOfLines={lineLimit}>
               {subtitle}
             </Text>
           )}
-          {isLargeText && trailingContent}
           {children}
+          {isLargeText && captionText}
+          {isStacked && trailingContent}
         </View>
-        {!isLargeText && trailingContent}
+        {!isStacked && trailingContent}
+        {accessory}
         {chevron && <Icon icon={ChevronRight} size={16} color="textTertiary" />}
       </View>
     </View>
@@ -193,8 +207,9 @@ const useStyles = createStyles(({ colors, opacity, sizes, spacing }) => ({
   bodyBeforeControl: { paddingRight: spacing.space4 },
   texts: { flex: 1, gap: 2, paddingVertical: 10 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.space8 },
-  caption: { flexShrink: 0, marginLeft: 'auto' },
+  inlineCaption: { flexShrink: 0, marginLeft: 'auto' },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.space8 },
   trailingInline: { maxWidth: '50%' },
-  shrinkable: { flexShrink: 1 },
+  trailingStacked: { marginTop: 2 },
+  shrinkable: { flexShrink: 1, minWidth: 0 },
 }));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStyles } from '../../theme';
+import { createStyles, useLineHeight } from '../../theme';
 import { Button, type Action } from '../buttons/Button';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
@@ -18,12 +18,12 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, detail, action }: SectionHeaderProps) {
   const styles = useStyles();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, !action && styles.wrapping]}>
       <Text role="heading" variant="overline" color="accent" style={styles.title}>
         {title}
       </Text>
       {!!detail && (
-        <Text variant="caption" color="textTertiary" align="right" style={styles.shrinkable}>
+        <Text variant="caption" color="textTertiary" style={styles.shrinkable}>
           {detail}
         </Text>
       )}
@@ -55,14 +55,20 @@ interface FootnoteProps {
 /** A caption for the block above it. */
 export function Footnote({ icon, centered, children }: FootnoteProps) {
   const styles = useStyles();
+  const lineHeight = useLineHeight('caption');
   return (
     <View style={[styles.footnote, centered && styles.centered]}>
       {icon && (
-        <View style={styles.footnoteIcon}>
+        <View style={[styles.footnoteIcon, { height: lineHeight }]}>
           <Icon icon={icon} size={14} color="textTertiary" />
         </View>
       )}
-      <Text variant="caption" color="textTertiary" style={styles.shrinkable}>
+      <Text
+        variant="caption"
+        color="textTertiary"
+        align={centered && !icon ? 'center' : undefined}
+        style={styles.shrinkable}
+      >
         {children}
       </Text>
     </View>
@@ -76,11 +82,12 @@ const useStyles = createStyles(({ sizes, spacing, typography }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.space12,
+    columnGap: spacing.space12,
     paddingTop: spacing.space20,
     paddingBottom: spacing.space8,
     paddingHorizontal: spacing.space4,
   },
+  wrapping: { flexWrap: 'wrap' },
   title: { flexGrow: 1, flexShrink: 1 },
   shrinkable: { flexShrink: 1 },
   // The touch target overlaps the header's padding instead of adding to its height.
@@ -94,6 +101,6 @@ const useStyles = createStyles(({ sizes, spacing, typography }) => ({
     marginTop: -spacing.space4,
     paddingHorizontal: spacing.space4,
   },
-  footnoteIcon: { paddingTop: 1 },
+  footnoteIcon: { justifyContent: 'center' },
   centered: { justifyContent: 'center' },
 }));

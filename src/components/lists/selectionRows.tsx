@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch as PaperSwitch } from 'react-native-paper';
 
 import { createStyles } from '../../theme';
@@ -12,22 +12,32 @@ interface SwitchProps {
   accessibilityLabel?: string;
 }
 
-export function Switch({ onValueChange, accessibilityLabel, ...switchProps }: SwitchProps) {
+/** The platform's switch is smaller than a touch target, so the area around it toggles it too. */
+export function Switch({ value, onValueChange, disabled, accessibilityLabel }: SwitchProps) {
   const styles = useStyles();
   const haptics = useHaptics();
 
-  function handleValueChange(value: boolean) {
+  function handleValueChange(nextValue: boolean) {
     haptics.playFeedback('selection');
-    onValueChange(value);
+    onValueChange(nextValue);
   }
 
   return (
-    <PaperSwitch
-      aria-label={accessibilityLabel}
-      onValueChange={handleValueChange}
-      style={styles.switch}
-      {...switchProps}
-    />
+    <View style={styles.switchTarget}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => handleValueChange(!value)}
+        style={StyleSheet.absoluteFill}
+      />
+      <PaperSwitch
+        aria-label={accessibilityLabel}
+        value={value}
+        disabled={disabled}
+        onValueChange={handleValueChange}
+      />
+    </View>
   );
 }
 
@@ -86,8 +96,12 @@ export function RadioRow({ selected, onPress, ...itemProps }: RadioRowProps) {
   );
 }
 
-const useStyles = createStyles(({ colors, radius, spacing }) => ({
-  switch: { marginHorizontal: spacing.space12 },
+const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
+  switchTarget: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.space12,
+  },
   radio: {
     width: 20,
     height: 20,

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { createStyles, useTheme } from '../../theme';
+import { createStyles, useFontScale, useTheme } from '../../theme';
 import { Text } from '../primitives/Text';
 import { useMarkdownContext } from './context';
-import { useFontScale } from './hooks';
 import { InlineBox } from './InlineBox';
 
 const MARKER_SIZE = 18;

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, Text as Span, View } from 'react-native';
 
 import { lazyHighlighter, splitCodeSections } from '../../markdown';
-import { createStyles, useTheme } from '../../theme';
+import { createStyles, useFontScale, useTheme } from '../../theme';
 import { Text } from '../primitives/Text';
 import { CopyCodeButton } from './CopyCodeButton';
-import { useFontScale, useLazyModule } from './hooks';
+import { useLazyModule } from './hooks';
 
 const VERTICAL_PADDING = 10;
 

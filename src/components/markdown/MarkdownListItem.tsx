@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { MarkdownNode } from '../../markdown';
-import { createStyles, useTheme } from '../../theme';
+import { createStyles, useFontScale, useTheme } from '../../theme';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { useMarkdownContext } from './context';
-import { useFontScale } from './hooks';
 
 interface MarkerProps {
   node: MarkdownNode<'list_item'>;

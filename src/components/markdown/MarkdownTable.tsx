@@ -3,8 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { sumBy } from '../../core';
 import type { MarkdownNode, TableColumn } from '../../markdown';
-import { createStyles, useTheme } from '../../theme';
-import { useFontScale } from './hooks';
+import { createStyles, useFontScale, useTheme } from '../../theme';
 import { NodeList } from './NodeList';
 import { OverflowScrollView } from './OverflowScrollView';
 import { TextBlock } from './TextBlock';

@@ -3,10 +3,10 @@ import { useWindowDimensions, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { lazyTypesetter } from '../../markdown';
-import { createStyles, useTheme, type TextVariant } from '../../theme';
+import { createStyles, useFontScale, useTheme, type TextVariant } from '../../theme';
 import { CodeBlock } from './CodeBlock';
 import { TextVariantContext, useMarkdownContext } from './context';
-import { useFontScale, useLazyModule } from './hooks';
+import { useLazyModule } from './hooks';
 import { InlineBox } from './InlineBox';
 import { InlineCode } from './inlines';
 import { OverflowScrollView } from './OverflowScrollView';

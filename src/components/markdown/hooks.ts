@@ -1,14 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import type { LazyModule } from '../../markdown';
-
-const MAX_FONT_SCALE = 2;
-
-/** The factor by which the system enlarges text, for the views that must grow with it. */
-export function useFontScale(): number {
-  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-}
 
 /** Loads `lazyModule`, and returns `undefined` until it has loaded. */
 export function useLazyModule<Module>(lazyModule: LazyModule<Module>): Module | undefined {

@@ -124,11 +124,13 @@ function SheetContent({
         <IconButton icon={X} label={t('close')} size={20} onPress={onClose} />
       </View>
       {scrollable ? (
-        <SheetScrollView style={styles.blocks}>{children}</SheetScrollView>
+        <SheetScrollView style={[styles.blocks, !!footer && styles.blocksAboveFooter]}>
+          {children}
+        </SheetScrollView>
       ) : (
         <View style={styles.body}>{children}</View>
       )}
-      {!!footer && <View style={styles.blocks}>{footer}</View>}
+      {!!footer && <View style={[styles.blocks, styles.footer]}>{footer}</View>}
     </View>
   );
 }
@@ -161,4 +163,6 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     paddingHorizontal: spacing.space16,
     paddingBottom: spacing.space12,
   },
+  blocksAboveFooter: { paddingBottom: spacing.space4 },
+  footer: { paddingTop: spacing.space8 },
 }));

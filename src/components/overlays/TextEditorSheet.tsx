@@ -96,7 +96,7 @@ const useStyles = createStyles(({ spacing }) => ({
     flex: 1,
     gap: spacing.space12,
     paddingHorizontal: spacing.space16,
-    paddingBottom: spacing.space12,
+    paddingBottom: spacing.space4,
   },
   input: { flex: 1 },
 }));

@@ -1,9 +1,15 @@
 import { createContext, useContext } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { useTheme, type ColorName, type FontName, type TextVariant } from '../../theme';
+import {
+  MAX_FONT_SCALE,
+  useTheme,
+  type ColorName,
+  type FontName,
+  type TextVariant,
+} from '../../theme';
 
-export const MaxFontScaleContext = createContext(2);
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

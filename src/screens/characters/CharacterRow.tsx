@@ -41,7 +41,11 @@ export const CharacterRow = memo(function CharacterRow({
         accessibilityLabel={name}
         title={name}
         subtitle={formatPreview(excerpt, character, userName)}
-        leading={<CharacterAvatar character={character} size={56} />}
+        leading={
+          <View style={styles.avatar}>
+            <CharacterAvatar character={character} size={56} />
+          </View>
+        }
         onPress={() => onPress(id)}
         onLongPress={onLongPress && (() => onLongPress(character))}
         control={
@@ -61,11 +65,7 @@ export const CharacterRow = memo(function CharacterRow({
             {tags.slice(0, MAX_VISIBLE_TAG_COUNT).map(tag => (
               <Badge key={tag} label={tag} />
             ))}
-            {hiddenTagCount > 0 && (
-              <View>
-                <Badge label={`+${hiddenTagCount}`} />
-              </View>
-            )}
+            {hiddenTagCount > 0 && <Badge label={`+${hiddenTagCount}`} />}
           </View>
         )}
       </ListItem>
@@ -74,6 +74,7 @@ export const CharacterRow = memo(function CharacterRow({
 });
 
 const useStyles = createStyles(({ spacing }) => ({
+  avatar: { paddingVertical: 10 },
   chatButton: { marginRight: spacing.space8 },
-  tags: { flexDirection: 'row', gap: spacing.space4, marginTop: spacing.space4 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.space4, marginTop: spacing.space4 },
 }));

@@ -13,7 +13,7 @@ import {
   useListRecentCharactersQuery,
 } from '../../state/charactersApi';
 import { useServices } from '../../state/hooks';
-import { createStyles } from '../../theme';
+import { createStyles, useFontScale } from '../../theme';
 import { CharacterAvatar } from './CharacterAvatar';
 import { CharacterList } from './CharacterList';
 import { formatPreview } from './formatPreview';
@@ -21,6 +21,7 @@ import { useUserName } from './useUserName';
 
 const RECENT_CHARACTER_COUNT = 12;
 const AVATAR_SIZE = 56;
+const OPTION_WIDTH = 72;
 
 interface CharacterStripProps {
   characterId: string | null;
@@ -108,6 +109,7 @@ interface CharacterOptionProps {
 function CharacterOption({ label, selected, onPress, children }: CharacterOptionProps) {
   const styles = useStyles();
   const { haptics } = useServices();
+  const width = OPTION_WIDTH * useFontScale();
 
   function handlePress() {
     haptics.playFeedback('selection');
@@ -120,7 +122,7 @@ function CharacterOption({ label, selected, onPress, children }: CharacterOption
       aria-label={label}
       aria-checked={selected}
       onPress={handlePress}
-      style={({ pressed }) => [styles.option, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.option, { width }, pressed && styles.pressed]}
     >
       <View style={[styles.ring, selected && styles.selectedRing]}>{children}</View>
       <Text
@@ -168,7 +170,7 @@ function CharacterPicker({ onPick }: { onPick: (characterId: string) => void }) 
 const useStyles = createStyles(({ colors, opacity, radius, spacing }) => ({
   strip: { marginHorizontal: -spacing.space16 },
   options: { gap: spacing.space4, paddingHorizontal: spacing.space12 },
-  option: { width: 72, alignItems: 'center', gap: spacing.space4 },
+  option: { minWidth: OPTION_WIDTH, alignItems: 'center', gap: spacing.space4 },
   optionLabel: { alignSelf: 'stretch' },
   pressed: { opacity: opacity.pressed },
   ring: { padding: spacing.space4, borderRadius: radius.full },

@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import {
   BottomSheet,
@@ -18,6 +17,7 @@ import {
 import type { CharacterSummary } from '../../core';
 import { useAppNavigation } from '../../navigation/routes';
 import { useListCharactersQuery } from '../../state/charactersApi';
+import { useIsNarrowWindow } from '../../theme';
 import { ModelPickerSheet } from '../models/ModelPickerSheet';
 import { CharacterActions } from './CharacterActions';
 import { CharacterAvatar } from './CharacterAvatar';
@@ -27,13 +27,10 @@ import { ImportReportSheet } from './import/ImportReportSheet';
 import { useCardImport } from './import/useCardImport';
 import { useStartChat } from './useStartChat';
 
-/** Below this width at the normal text size, the title and a labelled import button do not fit. */
-const MIN_WIDTH_FOR_IMPORT_LABEL = 350;
-
 export function CharactersScreen() {
   const { t } = useTranslation('characters');
   const navigation = useAppNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
   const charactersQuery = useListCharactersQuery();
   const [selectedCharacter, setSelectedCharacter] = useState<CharacterSummary | null>(null);
   const { startChat, modelPickerProps } = useStartChat();
@@ -56,7 +53,7 @@ export function CharactersScreen() {
     <Screen>
       <RootAppBar title={t('title')}>
         {hasCharacters &&
-          (width / fontScale < MIN_WIDTH_FOR_IMPORT_LABEL ? (
+          (isNarrowWindow ? (
             <IconButton variant="tonal" {...importButtonProps} />
           ) : (
             <Button variant="tonal" compact {...importButtonProps} />

@@ -12,6 +12,7 @@ import { ChatHeader } from './ChatHeader';
 import { Composer } from './composer/Composer';
 import { EmptyChat } from './EmptyChat';
 import { MessageList } from './list/MessageList';
+import { MessageSkeleton } from './list/MessageSkeleton';
 import { useChangeChat } from './useChangeChat';
 import { useTurnFeedback } from './useTurnFeedback';
 
@@ -26,7 +27,7 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>) {
       ) : (
         <>
           <AppBar title={t('Chats')} />
-          <QueryStatus query={query} />
+          <QueryStatus query={query} skeleton={<MessageSkeleton />} />
         </>
       )}
     </Screen>

@@ -1,20 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import ArrowUpLeft from 'lucide-react-native/icons/arrow-up-left';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { isDraftEmpty, type ChatDetails } from '../../chat';
-import {
-  AppLogo,
-  EmptyState,
-  Footnote,
-  Icon,
-  ListGroup,
-  ListItem,
-  ScreenScrollView,
-  Text,
-} from '../../components';
+import { AppLogo, EmptyState, Footnote, ScreenScrollView, SuggestionList } from '../../components';
 import type { Chat, Provider } from '../../core';
 import { useGetRetrievalStatusQuery } from '../../state/knowledgeApi';
 import { useFindModelQuery } from '../../state/providersApi';
@@ -106,21 +96,7 @@ function Introduction({
         </Footnote>
       </EmptyState>
       {isDraftEmpty(draft) && (
-        <ListGroup>
-          {prompts.map(text => (
-            <ListItem
-              key={text}
-              title={
-                <Text variant="bodySmall" color="textSecondary">
-                  {text}
-                </Text>
-              }
-              numberOfLines={2}
-              trailing={<Icon icon={ArrowUpLeft} size={16} color="textTertiary" />}
-              onPress={() => updateDraft({ text })}
-            />
-          ))}
-        </ListGroup>
+        <SuggestionList prompts={prompts} onSelect={text => updateDraft({ text })} />
       )}
     </ScreenScrollView>
   );

@@ -3,7 +3,14 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
-import { AppBar, EmptyState, ErrorBanner, QueryView, Screen } from '../../components';
+import {
+  AppBar,
+  EmptyState,
+  ErrorBanner,
+  QueryView,
+  Screen,
+  SkeletonBlock,
+} from '../../components';
 import type { GeneratedImage } from '../../core';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { createStyles } from '../../theme';
@@ -19,7 +26,7 @@ export function ImageHistoryScreen({ navigation }: ScreenProps<'ImageHistory'>) 
   return (
     <Screen>
       <AppBar title={t('history.title')} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<TileSkeleton />}>
         {() => (
           <FlatList
             data={images}
@@ -65,8 +72,22 @@ const HistoryTile = memo(function HistoryTile({
   );
 });
 
+function TileSkeleton() {
+  const styles = useStyles();
+  return (
+    <View style={styles.skeleton}>
+      {Array.from({ length: COLUMN_COUNT }, (_, index) => (
+        <View key={index} style={styles.cell}>
+          <SkeletonBlock style={styles.tile} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
 const useStyles = createStyles(({ spacing }) => ({
   content: { flexGrow: 1, paddingHorizontal: spacing.space12, paddingBottom: spacing.space12 },
   cell: { width: `${100 / COLUMN_COUNT}%`, padding: spacing.space4 },
+  skeleton: { flexDirection: 'row', margin: -spacing.space4 },
   tile: { aspectRatio: 1 },
 }));

@@ -1,3 +1,4 @@
+import Box from 'lucide-react-native/icons/box';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
 import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
@@ -51,7 +52,9 @@ export function ImageOptionChips({ leadingChips = [] }: { leadingChips?: RowChip
       renderChip: isCompact => (
         <Chip
           {...getChipProps('model', model.displayName, isCompact)}
-          style={isCompact ? styles.compactModelChip : styles.modelChip}
+          icon={isCompact ? Box : undefined}
+          iconOnly={isCompact}
+          style={styles.modelChip}
         />
       ),
     },
@@ -94,7 +97,7 @@ export function ImageOptionChips({ leadingChips = [] }: { leadingChips?: RowChip
               key={option}
               title={t(`shapes.${option}`)}
               value={t('dimensions', imageSizes[option])}
-              trailing={<Icon icon={shapeIcons[option]} />}
+              accessory={<Icon icon={shapeIcons[option]} />}
               selected={option === shape}
               onPress={() => selectOption({ shape: option })}
             />
@@ -118,7 +121,4 @@ export function ImageOptionChips({ leadingChips = [] }: { leadingChips?: RowChip
   );
 }
 
-const styles = StyleSheet.create({
-  modelChip: { maxWidth: 150 },
-  compactModelChip: { maxWidth: 84 },
-});
+const styles = StyleSheet.create({ modelChip: { maxWidth: 150 } });

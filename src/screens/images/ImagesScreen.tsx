@@ -6,13 +6,13 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import {
   Banner,
-  Chip,
   EmptyState,
   QueryStatus,
   QueryView,
   RootAppBar,
   Screen,
   ScreenScrollView,
+  SuggestionList,
 } from '../../components';
 import type { Model } from '../../core';
 import { useAppNavigation } from '../../navigation/routes';
@@ -87,21 +87,18 @@ function PromptSuggestions({ modelName }: { modelName: string }) {
   const { t } = useTranslation('images');
   const dispatch = useAppDispatch();
   return (
-    <EmptyState
-      icon={ImageIcon}
-      title={t('empty.title')}
-      description={t('empty.description', { model: modelName })}
-    >
-      <View style={styles.suggestions}>
-        {t('empty.prompts', { returnObjects: true }).map(prompt => (
-          <Chip key={prompt} label={prompt} onPress={() => dispatch(setImagePrompt(prompt))} />
-        ))}
-      </View>
-    </EmptyState>
+    <>
+      <EmptyState
+        icon={ImageIcon}
+        title={t('empty.title')}
+        description={t('empty.description', { model: modelName })}
+      />
+      <SuggestionList
+        prompts={t('empty.prompts', { returnObjects: true })}
+        onSelect={prompt => dispatch(setImagePrompt(prompt))}
+      />
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  body: { flex: 1 },
-  suggestions: { alignSelf: 'stretch', alignItems: 'center' },
-});
+const styles = StyleSheet.create({ body: { flex: 1 } });

@@ -32,7 +32,7 @@ export function SelectionMark({ label, isSelected, onToggle }: SelectionMarkProp
         style={({ pressed }) => [styles.target, pressed && styles.pressed]}
       >
         <View style={[styles.circle, isSelected && styles.selectedCircle]}>
-          <Icon icon={Check} size={16} color={isSelected ? 'onAccent' : 'outline'} />
+          {isSelected && <Icon icon={Check} size={16} color="onAccent" />}
         </View>
       </Pressable>
     </>
@@ -41,7 +41,7 @@ export function SelectionMark({ label, isSelected, onToggle }: SelectionMarkProp
 
 const centered = { alignItems: 'center', justifyContent: 'center' } as const;
 
-const useStyles = createStyles(({ colors, opacity, radius, sizes }) => ({
+const useStyles = createStyles(({ colors, isDark, opacity, radius, sizes }) => ({
   outline: {
     borderRadius: radius.card,
     borderWidth: 2,
@@ -62,10 +62,9 @@ const useStyles = createStyles(({ colors, opacity, radius, sizes }) => ({
     height: 24,
     borderRadius: radius.full,
     borderWidth: 1.5,
-    borderColor: colors.textSecondary,
-    backgroundColor: colors.surface,
-    opacity: 0.75,
+    borderColor: isDark ? colors.textPrimary : colors.surface,
+    backgroundColor: colors.scrim,
   },
-  selectedCircle: { borderColor: colors.accent, backgroundColor: colors.accent, opacity: 1 },
+  selectedCircle: { borderColor: colors.accent, backgroundColor: colors.accent },
   pressed: { opacity: opacity.pressed },
 }));

@@ -110,6 +110,7 @@ function FailedDocumentRow({ document, error, onOpen }: DocumentRowProps & { err
       leading={<IconTile icon={FileX} tone="error" />}
       title={document.name}
       subtitle={<ErrorCaption error={error} tone="error" hint={hint} />}
+      numberOfLines={2}
       chevron={!isDisposable}
       control={
         isDisposable && (
@@ -136,6 +137,7 @@ export function SkippedFileRow({ file, onDismiss }: { file: SkippedFile; onDismi
       leading={<IconTile icon={isDuplicate ? Files : FileX} tone={tone} />}
       title={file.name}
       subtitle={<ErrorCaption error={file.error} tone={tone} hint={hint} />}
+      numberOfLines={2}
       control={
         <RemoveButton
           label={t('documents.dismissNamed', { name: file.name })}

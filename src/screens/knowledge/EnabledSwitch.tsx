@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup, SwitchRow } from '../../components';
 import { sumBy, type KnowledgeBase, type KnowledgeDocument } from '../../core';
 import { joinCaption } from '../../text';
+import { useEditedValue } from './useEditedValue';
 import { useSaveSettings } from './useSaveSettings';
 
 interface EnabledSwitchProps {
@@ -13,6 +14,13 @@ interface EnabledSwitchProps {
 export function EnabledSwitch({ knowledgeBase, readyDocuments }: EnabledSwitchProps) {
   const { t } = useTranslation('knowledge');
   const saveSettings = useSaveSettings(knowledgeBase.folderId);
+  // The native switch moves back unless `value` changes in the render that follows the press.
+  const [isEnabled, setIsEnabled] = useEditedValue(knowledgeBase.enabled);
+
+  function handleValueChange(enabled: boolean) {
+    setIsEnabled(enabled);
+    void saveSettings({ enabled }, () => setIsEnabled(!enabled));
+  }
 
   function getSubtitle() {
     if (!knowledgeBase.enabled) return t('documents.off');
@@ -30,8 +38,8 @@ export function EnabledSwitch({ knowledgeBase, readyDocuments }: EnabledSwitchPr
         title={t('documents.enabled')}
         subtitle={getSubtitle()}
         numberOfLines={2}
-        value={knowledgeBase.enabled}
-        onValueChange={enabled => saveSettings({ enabled })}
+        value={isEnabled}
+        onValueChange={handleValueChange}
       />
     </ListGroup>
   );

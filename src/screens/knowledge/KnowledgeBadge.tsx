@@ -50,6 +50,6 @@ export function KnowledgeBadge({ folderId }: { folderId: string }) {
 }
 
 const useStyles = createStyles(({ opacity, sizes }) => ({
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
   pressed: { opacity: opacity.pressed },
 }));

@@ -93,7 +93,7 @@ const useStyles = createStyles(({ spacing }) => ({
     flex: 1,
     gap: spacing.space12,
     paddingHorizontal: spacing.space16,
-    paddingBottom: spacing.space12,
+    paddingBottom: spacing.space4,
   },
   text: { flex: 1 },
 }));

@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SliderField } from '../../components';
 import type { KnowledgeBase } from '../../core';
 import { settingRanges } from '../../knowledge';
+import { useEditedValue } from './useEditedValue';
 import { useSaveSettings } from './useSaveSettings';
 
 interface SettingSliderProps {
@@ -19,13 +19,7 @@ interface SettingSliderProps {
 export function SettingSlider({ knowledgeBase, name, ...fieldProps }: SettingSliderProps) {
   const { t } = useTranslation('knowledge');
   const saveSettings = useSaveSettings(knowledgeBase.folderId);
-  const savedValue = knowledgeBase[name];
-  const [value, setValue] = useState<number | null>(savedValue);
-  const [previousSavedValue, setPreviousSavedValue] = useState(savedValue);
-  if (savedValue !== previousSavedValue) {
-    setPreviousSavedValue(savedValue);
-    setValue(savedValue);
-  }
+  const [value, setValue] = useEditedValue<number | null>(knowledgeBase[name]);
 
   return (
     <SliderField

@@ -7,13 +7,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, BottomSheet, Button, IconTile } from '../../components';
+import { Badge, BottomSheet, Button, IconButton, IconTile } from '../../components';
 import type { DocumentCitation } from '../../core';
 import { findSupportingSentence } from '../../knowledge';
 import { useServices } from '../../state/hooks';
 import { useFindDocumentQuery, useListFolderNamesQuery } from '../../state/knowledgeApi';
 import { joinCaption } from '../../text';
-import { createStyles } from '../../theme';
+import { createStyles, useIsNarrowWindow } from '../../theme';
 import { Pager } from './Pager';
 import { PassageCard } from './PassageCard';
 import { ScoreBadge } from './ScoreBadge';
@@ -108,6 +108,7 @@ function OpenedSourceSheet({
 function CopyPassageButton({ text }: { text: string }) {
   const { t } = useTranslation(['knowledge', 'common']);
   const { clipboard } = useServices();
+  const isNarrowWindow = useIsNarrowWindow();
   const [isCopied, setIsCopied] = useState(false);
 
   function copyPassage() {
@@ -115,14 +116,12 @@ function CopyPassageButton({ text }: { text: string }) {
     setIsCopied(true);
   }
 
-  return (
-    <Button
-      label={t(isCopied ? 'common:copied' : 'source.copy')}
-      icon={isCopied ? Check : Copy}
-      variant="outlined"
-      onPress={copyPassage}
-    />
-  );
+  const action = {
+    label: t(isCopied ? 'common:copied' : 'source.copy'),
+    icon: isCopied ? Check : Copy,
+    onPress: copyPassage,
+  };
+  return isNarrowWindow ? <IconButton {...action} /> : <Button {...action} variant="outlined" />;
 }
 
 const useStyles = createStyles(({ spacing }) => ({

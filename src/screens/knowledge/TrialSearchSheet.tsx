@@ -62,7 +62,6 @@ function TrialSearchForm({ knowledgeBase }: TrialSearchProps) {
         <Button
           label={t('search.submit')}
           variant="tonal"
-          compact
           disabled={text.trim() === ''}
           onPress={submitQuestion}
         />

@@ -71,13 +71,15 @@ function ZoomablePdfPage({ document, pageNumber }: PdfPageProps) {
   }
   return (
     <View style={styles.content}>
-      <ScrollView style={styles.viewport} onLayout={event => setViewport(event.nativeEvent.layout)}>
-        <ScrollView horizontal>
-          <View style={{ width: viewport.width * scale, height: viewport.height * scale }}>
-            <PdfPageView path={document.path} pageNumber={pageNumber} onError={setErrorDetail} />
-          </View>
+      <View style={styles.frame}>
+        <ScrollView onLayout={event => setViewport(event.nativeEvent.layout)}>
+          <ScrollView horizontal>
+            <View style={{ width: viewport.width * scale, height: viewport.height * scale }}>
+              <PdfPageView path={document.path} pageNumber={pageNumber} onError={setErrorDetail} />
+            </View>
+          </ScrollView>
         </ScrollView>
-      </ScrollView>
+      </View>
       <Button
         label={t(isZoomed ? 'source.zoomOut' : 'source.zoomIn')}
         icon={isZoomed ? ZoomOut : ZoomIn}
@@ -90,5 +92,12 @@ function ZoomablePdfPage({ document, pageNumber }: PdfPageProps) {
 
 const useStyles = createStyles(({ colors, radius, spacing }) => ({
   content: { flex: 1, gap: spacing.space12, padding: spacing.space16, paddingTop: 0 },
-  viewport: { flex: 1, borderRadius: radius.card, backgroundColor: colors.surfaceVariant },
+  frame: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceVariant,
+  },
 }));

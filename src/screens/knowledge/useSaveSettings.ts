@@ -7,6 +7,9 @@ import { useServices } from '../../state/hooks';
 export function useSaveSettings(folderId: string) {
   const services = useServices();
   const { showError } = useSnackbar();
-  return (changes: Partial<KnowledgeBaseSettings>) =>
-    updateKnowledgeSettings(services, folderId, changes).catch(showError);
+  return (changes: Partial<KnowledgeBaseSettings>, onError?: () => void) =>
+    updateKnowledgeSettings(services, folderId, changes).catch((error: unknown) => {
+      showError(error);
+      onError?.();
+    });
 }

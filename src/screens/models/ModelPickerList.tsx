@@ -18,7 +18,7 @@ import {
 } from '../../components';
 import type { Model, ModelCapability } from '../../core';
 import { getProviderPreset } from '../../providers';
-import { createStyles } from '../../theme';
+import { createStyles, useIsLargeText } from '../../theme';
 import { hasPrice } from '../../usage';
 import { ModelPrices } from '../usage/ModelPrices';
 import { CapabilityIcons } from './CapabilityIcons';
@@ -91,6 +91,7 @@ const ModelRow = memo(function ModelRow({
 }: ModelRowProps) {
   const { t } = useTranslation(['models', 'providers']);
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const contextLimit = capability === 'chat' ? formatContextLimit(model.contextLimit) : null;
   const header = model.isFavorite
     ? { title: t('picker.favorites') }
@@ -129,7 +130,7 @@ const ModelRow = memo(function ModelRow({
             </>
           }
           trailing={
-            <View style={styles.trailing}>
+            <View style={isLargeText ? styles.trailingRow : styles.trailingColumn}>
               <CapabilityIcons capabilities={model.caps} except={capability} />
               {isPriced && contextCaption}
             </View>
@@ -148,6 +149,7 @@ const ModelRow = memo(function ModelRow({
 
 const useStyles = createStyles(({ spacing }) => ({
   content: { paddingHorizontal: spacing.screenMargin, paddingBottom: spacing.space16 },
-  trailing: { alignItems: 'flex-end', gap: spacing.space4 },
+  trailingRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.space8 },
+  trailingColumn: { alignItems: 'flex-end', gap: spacing.space4 },
   footer: { marginTop: spacing.space12 },
 }));

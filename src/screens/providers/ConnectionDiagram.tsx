@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { AppLogo, Icon, Text } from '../../components';
-import { createStyles, useTheme } from '../../theme';
+import { createStyles, useIsNarrowWindow, useTheme } from '../../theme';
 
 const destinations = [
   { key: 'hosted', icon: Cloud },
@@ -20,9 +20,10 @@ export function ConnectionDiagram() {
   const { t } = useTranslation('providers');
   const { colors } = useTheme();
   const styles = useStyles();
+  const logoSize = useIsNarrowWindow() ? 56 : 88;
   return (
     <View aria-hidden style={styles.diagram}>
-      <AppLogo size={88} />
+      <AppLogo size={logoSize} />
       <View style={styles.connectors}>
         <View style={StyleSheet.absoluteFill}>
           <Svg width="100%" height="100%" viewBox="0 0 114 164" preserveAspectRatio="none">

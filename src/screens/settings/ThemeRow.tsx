@@ -1,20 +1,17 @@
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ListItem, SegmentedControl } from '../../components';
 import { themeSettings } from '../../settings';
 import { useSettings } from '../../state/hooks';
-import { createStyles } from '../../theme';
+import { createStyles, useIsNarrowWindow } from '../../theme';
 import { useChangeSettings } from './useChangeSettings';
-
-/** The window width, at a font scale of 1, from which the control fits beside the title. */
-const MIN_INLINE_WIDTH = 350;
 
 export function ThemeRow() {
   const { t } = useTranslation('settings', { keyPrefix: 'theme' });
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
   const settings = useSettings();
   const changeSettings = useChangeSettings();
 
@@ -27,16 +24,16 @@ export function ThemeRow() {
     />
   );
 
-  return width / fontScale >= MIN_INLINE_WIDTH ? (
+  return isNarrowWindow ? (
+    <ListItem icon={SunMoon} title={t('title')}>
+      {control}
+    </ListItem>
+  ) : (
     <ListItem
       icon={SunMoon}
       title={t('title')}
       control={<View style={styles.inlineControl}>{control}</View>}
     />
-  ) : (
-    <ListItem icon={SunMoon} title={t('title')}>
-      {control}
-    </ListItem>
   );
 }
 

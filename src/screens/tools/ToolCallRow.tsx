@@ -12,7 +12,6 @@ import { ActivityRow, Icon, Text } from '../../components';
 import type { ToolRun, ToolRunStatus } from '../../core';
 import { useFormatters } from '../../i18n';
 import { useToolProgress } from '../../state/toolsApi';
-import { useIsLargeText } from '../../theme';
 import { ToolRunDetails } from './ToolRunDetails';
 
 const statusIcons: Partial<Record<ToolRunStatus, ComponentProps<typeof Icon>>> = {
@@ -38,7 +37,6 @@ export function ToolCallRow({ run, imagePaths }: ToolCallRowProps) {
   const statusIcon = statusIcons[run.status];
   const statusLabel = t(`run.status.${run.status}`);
   const isFinished = run.status === 'finished';
-  const isIconOnly = useIsLargeText() && statusIcon !== undefined;
 
   function getDetail(): string {
     if (isFinished) return formatDuration(run.durationMs ?? 0);
@@ -60,14 +58,10 @@ export function ToolCallRow({ run, imagePaths }: ToolCallRowProps) {
       }
       trailing={
         statusIcon && (
-          <Icon
-            {...statusIcon}
-            size={14}
-            label={isFinished || isIconOnly ? statusLabel : undefined}
-          />
+          <Icon {...statusIcon} size={14} label={isFinished ? statusLabel : undefined} />
         )
       }
-      detail={isIconOnly ? undefined : getDetail()}
+      detail={getDetail()}
     >
       <ToolRunDetails run={run} imagePaths={imagePaths} progressMessage={progress?.message} />
     </ActivityRow>

@@ -9,6 +9,7 @@ import { createStyles } from '../../../theme';
 import { useTurnEvents } from '../turnHooks';
 import { MessageListContext, type MessageListActions } from './messageListContext';
 import { MessageRow } from './MessageRow';
+import { MessageSkeleton } from './MessageSkeleton';
 import { useBranchPage } from './useBranchPage';
 import { useScrollAnchor } from './useScrollAnchor';
 
@@ -86,7 +87,7 @@ export const MessageList = memo(function MessageList(props: MessageListProps) {
   if (!page)
     return (
       <View style={styles.container}>
-        <QueryStatus query={query} />
+        <QueryStatus query={query} skeleton={<MessageSkeleton />} />
       </View>
     );
 

@@ -36,7 +36,7 @@ export const MessageRow = memo(function MessageRow({
       {startsContext && (
         <View style={styles.trimMarker}>
           <View style={styles.trimLine} />
-          <Badge label={t('list.trimmed')} icon={Scissors} tone="warning" />
+          <Badge label={t('list.trimmed')} icon={Scissors} tone="warning" numberOfLines={3} />
           <View style={styles.trimLine} />
         </View>
       )}

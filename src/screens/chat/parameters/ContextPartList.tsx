@@ -62,7 +62,7 @@ export function ContextPartList({
                   </Text>
                 }
                 value={formatNumber(tokenCounts[part])}
-                trailing={
+                accessory={
                   <Icon
                     icon={isExpanded ? ChevronDown : ChevronRight}
                     size={16}

@@ -75,7 +75,7 @@ export function ChatActionRows({ chat, onStep, onClose, onDeleted }: ChatActionR
         <ListItem
           icon={Copy}
           title={t('chat.duplicate')}
-          trailing={isDuplicating && <Spinner />}
+          accessory={isDuplicating && <Spinner />}
           disabled={disabled}
           onPress={handleDuplicate}
         />

@@ -46,7 +46,7 @@ export function ExportOptions({ chatId, onFinished }: { chatId: string; onFinish
             title={t(`export.${format}.title`)}
             subtitle={t(`export.${format}.description`)}
             numberOfLines={2}
-            trailing={runningFormat === format && <Spinner />}
+            accessory={runningFormat === format && <Spinner />}
             disabled={runningFormat !== null}
             onPress={() => shareChat(format)}
           />

@@ -111,7 +111,7 @@ function FolderOptions({
               </Indent>
             }
             title={name}
-            trailing={id === selectedFolderId && <Icon icon={Check} size={18} color="accent" />}
+            accessory={id === selectedFolderId && <Icon icon={Check} size={18} color="accent" />}
             selected={id === selectedFolderId}
             onPress={() => onSelect(id)}
           />

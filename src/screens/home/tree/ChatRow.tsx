@@ -9,7 +9,6 @@ import { toPlainText } from '../../../markdown';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useAppSelector } from '../../../state/hooks';
 import { selectChatActivity } from '../../../state/turnsSlice';
-import { useIsLargeText } from '../../../theme';
 import { ChatAvatar } from '../ChatAvatar';
 import { useMessageText } from '../homeHooks';
 import { useOpenOverlay } from '../overlayContext';
@@ -22,8 +21,6 @@ export function ChatRow({ chat, depth }: { chat: ChatSummary; depth: number }) {
   const navigation = useAppNavigation();
   const openOverlay = useOpenOverlay();
   const activity = useAppSelector(state => selectChatActivity(state, chat.id));
-  const isLargeText = useIsLargeText();
-  const time = formatRecentTime(chat.activeAt);
   const title = chat.title || t('newChat');
 
   const status = activity !== 'idle' && (
@@ -40,8 +37,7 @@ export function ChatRow({ chat, depth }: { chat: ChatSummary; depth: number }) {
         {activity === 'replying' && <Spinner size={12} />}
       </>
     ),
-    // With large text, a row shows its `value` below the title.
-    ...(isLargeText ? { value: time } : { caption: time }),
+    caption: formatRecentTime(chat.activeAt),
     onPress: () => navigation.navigate('Chat', { chatId: chat.id }),
     onLongPress: () => openOverlay({ type: 'chat_actions', chatId: chat.id }),
   };

@@ -40,7 +40,13 @@ export function PromptRow({ image }: { image: GeneratedImage }) {
       >
         <PromptHeading prompt={image.prompt} caption={caption} />
       </Pressable>
-      <IconButton icon={Repeat} label={t('viewer.reusePrompt')} size={20} onPress={reusePrompt} />
+      <IconButton
+        icon={Repeat}
+        label={t('viewer.reusePrompt')}
+        size={20}
+        onPress={reusePrompt}
+        style={styles.reuseButton}
+      />
       <BottomSheet
         visible={isSheetVisible}
         title={t('viewer.prompt')}
@@ -69,5 +75,6 @@ const useStyles = createStyles(({ opacity, spacing }) => ({
   // The height fits two lines of prompt, so that paging does not resize the image.
   row: { minHeight: 64, flexDirection: 'row', alignItems: 'center', gap: spacing.space8 },
   prompt: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  reuseButton: { marginRight: -spacing.space12 },
   pressed: { opacity: opacity.pressed },
 }));
