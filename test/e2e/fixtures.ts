@@ -9,6 +9,9 @@ import { startTestPreview, type TestPreview } from '../chromium/startTestPreview
 
 export { expect };
 
+/** What libraries log only because they run in a browser. */
+const libraryWarnings = ['Animated: `useNativeDriver` is not supported'];
+
 export interface AppOptions {
   hasSystemBars: boolean;
 }
@@ -43,7 +46,7 @@ export const test = baseTest.extend<AppFixtures>({
     const errors: string[] = [];
     page.on('pageerror', error => errors.push(error.stack ?? error.message));
     page.on('console', message => {
-      if (isAppError(message)) errors.push(message.text());
+      if (isAppError(message) || isAppWarning(message)) errors.push(message.text());
     });
 
     await provide(async <Seeded>(seed?: Seed<Seeded>) => {
@@ -52,7 +55,7 @@ export const test = baseTest.extend<AppFixtures>({
       return seeded as Seeded;
     });
 
-    expect(errors, 'console errors and page errors').toEqual([]);
+    expect(errors, 'console errors, console warnings and page errors').toEqual([]);
   },
 
   updateDeviceState: async ({ page }, provide) => {
@@ -79,4 +82,10 @@ export const test = baseTest.extend<AppFixtures>({
 /** Chromium also logs an error for each failed request, which the app itself handles. */
 function isAppError(message: ConsoleMessage): boolean {
   return message.type() === 'error' && !message.location().url.endsWith(endpoints.httpProxy);
+}
+
+function isAppWarning(message: ConsoleMessage): boolean {
+  return (
+    message.type() === 'warning' && !libraryWarnings.some(text => message.text().includes(text))
+  );
 }

@@ -6,6 +6,7 @@ import { getButton, openTab } from '../chromium/pageActions';
 import { createVersion3Card } from '../fixtures/cards';
 import { createPng } from '../fixtures/imageFiles';
 import { expect, test } from './fixtures';
+import { blockDatabase } from './pageScripts';
 
 async function seedCharacters(services: Services, { providerServer }: FakeServers) {
   await addSampleProvider(services, providerServer);
@@ -36,6 +37,14 @@ test('import', async ({ page, openApp, fakeServers, capture, pickFiles }) => {
 
   await getButton(page, 'Done').click();
   await capture('list-long-names');
+
+  await page.evaluate(blockDatabase, 'INTO characters');
+  await pickFiles(getButton(page, 'Import card'), [
+    plainImage,
+    { name: 'ada.json', contents: JSON.stringify(createVersion3Card({ name: 'Ada' })) },
+  ]);
+  await expect(page.getByText('Importing card 2 of 2')).toBeVisible();
+  await capture('importing');
 });
 
 test('list', async ({ page, openApp, fakeServers, capture }) => {
@@ -50,6 +59,14 @@ test('list', async ({ page, openApp, fakeServers, capture }) => {
 
   await getButton(page, 'Delete character').click();
   await capture('delete');
+});
+
+test('chat', async ({ page, openApp, fakeServers, capture }) => {
+  await openApp(services => seedCharacters(services, fakeServers));
+  await openTab(page, 'Characters');
+  await getButton(page, /with Maren Holt$/).click();
+  await expect(getButton(page, 'More actions')).toBeVisible();
+  await capture('chat');
 });
 
 test('editor', async ({ page, openApp, fakeServers, capture }) => {

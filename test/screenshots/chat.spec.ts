@@ -94,6 +94,14 @@ test('stopped and failed replies', async ({ page, openChat, fakeServers, capture
   await capture('rate-limited');
 });
 
+test('offline', async ({ page, openChat, updateDeviceState, capture }) => {
+  await openChat();
+  await updateDeviceState({ isOffline: true });
+  await sendText(page, 'Is the tower open?');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture('offline');
+});
+
 test('web search', async ({ page, openChat, capture }) => {
   await openChat({ searchOn: true });
   await sendText(page, 'Can urllib3 do the retries for me?');

@@ -5,14 +5,16 @@ import type { Page } from '@playwright/test';
 
 import { PROJECT_DIRECTORY } from '../../scripts/projectPaths';
 import { test as appTest, expect } from '../e2e/fixtures';
-import { scaleText, waitForStableRendering } from './pageScripts';
+import { listSmallTargets, scaleText, waitForStableRendering } from './pageScripts';
 import { defaultVariant, selectedVariants, type Variant } from './variants';
 
 export { expect };
 
+const MIN_TARGET_SIZE = 44;
+
 interface ScreenshotFixtures {
   /**
-   * Checks the current screen with axe, and saves it in each selected variant as
+   * Checks the current screen's accessibility and touch targets, and saves each selected variant as
    * `screenshots/<spec>/<variant>/<name>.png`, and all side by side as `screenshots/<spec>/<name>.png`.
    */
   capture: (name: string) => Promise<void>;
@@ -27,9 +29,10 @@ export const test = appTest.extend<ScreenshotFixtures>({
     async function applyVariant({ colorScheme, viewport, languageTag, fontScale }: Variant) {
       await page.emulateMedia({ colorScheme });
       await page.setViewportSize(viewport);
+      const textObserver = await page.evaluateHandle(scaleText, fontScale);
       await updateDeviceState({ languageTags: [languageTag], fontScale });
-      await page.evaluate(scaleText, fontScale);
       await page.evaluate(waitForStableRendering);
+      await textObserver.evaluate(observer => observer.disconnect());
     }
 
     await provide(async name => {
@@ -41,6 +44,8 @@ export const test = appTest.extend<ScreenshotFixtures>({
         await applyVariant(variant);
         const path = join(outputDirectory, variant.name, `${name}.png`);
         images.push(await page.screenshot({ path, animations: 'disabled' }));
+        const smallTargets = await page.evaluate(listSmallTargets, MIN_TARGET_SIZE);
+        expect.soft(smallTargets, `touch targets of ${name} (${variant.name})`).toEqual([]);
       }
       await applyVariant(defaultVariant);
       await saveOverview(overviewPage, images, join(outputDirectory, `${name}.png`));

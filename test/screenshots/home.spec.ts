@@ -64,6 +64,11 @@ test('chat actions', async ({ page, openHome, capture }) => {
   await longPressText(page, 'Three days in Porto');
   await pressButtonContaining(page, 'Rename');
   await capture('rename');
+  await pressButtonContaining(page, 'Cancel');
+
+  await longPressText(page, 'Three days in Porto');
+  await pressButtonContaining(page, 'Move to folder');
+  await capture('move');
 });
 
 test('new chat', async ({ page, openHome, capture }) => {

@@ -55,6 +55,26 @@ test('generation', async ({ page, openApp, fakeServers: { providerServer }, prev
   await capture('stopped');
 });
 
+test('one image, first offline', async ({
+  page,
+  openApp,
+  fakeServers,
+  updateDeviceState,
+  capture,
+}) => {
+  await openApp(services => addSampleProvider(services, fakeServers.providerServer));
+  await openTab(page, 'Images');
+  await updateDeviceState({ isOffline: true });
+  await sendPrompt(page, '1 image');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture('offline');
+
+  await updateDeviceState({ isOffline: false });
+  await pressButton(page, 'Retry');
+  await expect(page.getByRole('button', { name: 'Save to Photos' })).toBeVisible();
+  await capture('one-result');
+});
+
 test('results, history and viewer', async ({
   page,
   openApp,
@@ -85,6 +105,11 @@ test('results, history and viewer', async ({
   await pressButton(page, 'Save to Photos');
   await expect(page.getByText('Photo access is off')).toBeVisible();
   await capture('photos-denied');
+
+  await updateDeviceState({ isPermissionDenied: false });
+  await pressButton(page, 'Save to Photos');
+  await expect(page.getByText('Saved to Photos')).toBeVisible();
+  await capture('saved');
 });
 
 test('image mode of a chat', async ({

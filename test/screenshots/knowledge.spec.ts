@@ -2,14 +2,16 @@ import type { Page } from '@playwright/test';
 
 import type { FakeServers } from '../../dev/fakeServers';
 import { addSampleData } from '../../dev/sampleData/knowledge';
+import { addSampleProvider } from '../../dev/sampleData/providers';
 import type { Services } from '../../src/services';
-import { getButton } from '../chromium/pageActions';
+import { getButton, openTab } from '../chromium/pageActions';
+import { openProviders } from '../chromium/providerPages';
 import { createPdf } from '../fixtures/pdfFiles';
-import { seedProvider } from '../support/seedProvider';
 import { expect, test } from './fixtures';
+import { blockDatabase } from './pageScripts';
 
 async function seedFlatMove(services: Services, { providerServer }: FakeServers) {
-  const { chatModel } = await seedProvider(services, { server: providerServer });
+  const { chatModel } = await addSampleProvider(services, providerServer);
   await addSampleData(services, { providerServer, chatModel });
 }
 
@@ -57,7 +59,40 @@ test('documents', async ({ page, fakeServers: { providerServer }, capture, pickF
   }
 });
 
-test('settings', async ({ page, capture }) => {
+test('oversized file and chunking', async ({ page, capture, pickFiles }) => {
+  await getLastButton(page, /^Knowledge base:/).click();
+  await getLastButton(page, 'Add documents').click();
+  await page.evaluate(blockDatabase, 'INTO chunks');
+  await pickFiles(getLastButton(page, /^Choose files/), [
+    { name: 'Survey.txt', contents: Buffer.alloc(21 * 1024 * 1024, 'a') },
+    { name: 'Building handbook.pdf', contents: await createPdf(['Bins', 'Parking']) },
+  ]);
+  await expect(page.getByText('Over 20 MB')).toBeVisible();
+  await expect(page.getByText('Splitting into passages')).toBeVisible();
+  await capture('too-large-and-chunking');
+});
+
+test('turned off', async ({ page, capture }) => {
+  await getLastButton(page, /^Knowledge base:/).click();
+  await page.getByRole('switch').click();
+  await expect(page.getByText('chats don’t search these documents')).toBeVisible();
+  await capture('off');
+});
+
+test('no embedding model', async ({ page, capture }) => {
+  await openProviders(page);
+  await getLastButton(page, /Demo provider/).click();
+  await getLastButton(page, 'Delete provider').click();
+  await getLastButton(page, 'Delete').click();
+  await expect(page.getByRole('heading', { name: 'Providers', exact: true })).toBeVisible();
+  await getLastButton(page, 'Back').click();
+  await openTab(page, 'Chats');
+  await getLastButton(page, /^Knowledge base:/).click();
+  await expect(getLastButton(page, 'Use keywords')).toBeVisible();
+  await capture('no-embedding-model');
+});
+
+test('settings', async ({ page, fakeServers: { providerServer }, capture }) => {
   await getLastButton(page, /^Knowledge base:/).click();
   await page.getByRole('radio', { name: 'Settings' }).click();
   await capture('settings');
@@ -75,6 +110,16 @@ test('settings', async ({ page, capture }) => {
   await page.getByText('Demo Embedding Large').click();
   await page.getByText('Needs rebuild').scrollIntoViewIfNeeded();
   await capture('needs-rebuild');
+
+  providerServer.holdRequest('embeddings');
+  await getLastButton(page, 'Rebuild index').click();
+  await expect(page.getByText('Rebuilding index')).toBeVisible();
+  await capture('rebuilding');
+
+  await getLastButton(page, 'Back').click();
+  await getLastButton(page, /Leaving the lease early/).click();
+  await page.getByRole('checkbox', { name: 'Rebuilding index' }).click();
+  await capture('chip-disabled');
 });
 
 test('empty', async ({ page, capture }) => {
@@ -88,6 +133,14 @@ test('empty', async ({ page, capture }) => {
   await getLastButton(page, 'Add documents').click();
   await getLastButton(page, /^Paste text/).click();
   await capture('paste');
+});
+
+test('empty chat', async ({ page, capture }) => {
+  await getLastButton(page, /^Knowledge base:/).click();
+  await getLastButton(page, 'Ask about these documents').click();
+  await getLastButton(page, 'Start chat').click();
+  await expect(page.getByText('Ask about Flat move')).toBeVisible();
+  await capture('empty-chat');
 });
 
 test('citations', async ({ page, capture }) => {

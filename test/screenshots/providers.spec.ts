@@ -130,6 +130,15 @@ test('model settings', async ({
   await capture('model-prices');
 });
 
+test('model without a price', async ({ page, openApp, fakeServers, capture }) => {
+  await openApp(services => seedProvider(services, { server: fakeServers.providerServer }));
+  await openProviders(page);
+  await page.getByRole('button', { name: 'Demo provider' }).click();
+  await page.getByRole('button', { name: 'Demo Embedding Large' }).click();
+  await page.getByRole('button', { name: 'Delete model' }).scrollIntoViewIfNeeded();
+  await capture('model-no-price');
+});
+
 test('model picker', async ({
   page,
   openApp,
