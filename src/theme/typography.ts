@@ -15,12 +15,8 @@ export const fonts = {
   bold: { fontFamily: 'Inter-Bold', fontWeight: boldWeight },
   italic: { fontFamily: 'Inter-Italic', fontWeight: '400', fontStyle: italicStyle },
   semiBoldItalic: { fontFamily: 'Inter-SemiBoldItalic', fontWeight: '600', fontStyle: italicStyle },
-  mono: { fontFamily: 'JetBrainsMono-Regular', fontWeight: '400', fontVariant: ['no-contextual'] },
-  monoMedium: {
-    fontFamily: 'JetBrainsMono-Medium',
-    fontWeight: '500',
-    fontVariant: ['no-contextual'],
-  },
+  mono: { fontFamily: 'JetBrainsMono-Regular', fontWeight: '400' },
+  monoMedium: { fontFamily: 'JetBrainsMono-Medium', fontWeight: '500' },
 } satisfies Record<string, TextStyle>;
 
 export type FontName = keyof typeof fonts;
