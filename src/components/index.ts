@@ -52,5 +52,5 @@ export { TextPromptDialog } from './overlays/TextPromptDialog';
 export { AppLogo } from './primitives/AppLogo';
 export { HapticsContext } from './primitives/haptics';
 export { Icon, type IconComponent } from './primitives/Icon';
-export { Text } from './primitives/Text';
+export { MaxFontScaleContext, Text } from './primitives/Text';
 export { Avatar, IconTile, MonogramTile } from './primitives/tiles';

@@ -29,8 +29,8 @@ export const test = appTest.extend<ScreenshotFixtures>({
     async function applyVariant({ colorScheme, viewport, languageTag, fontScale }: Variant) {
       await page.emulateMedia({ colorScheme });
       await page.setViewportSize(viewport);
-      const textObserver = await page.evaluateHandle(scaleText, fontScale);
       await updateDeviceState({ languageTags: [languageTag], fontScale });
+      const textObserver = await page.evaluateHandle(scaleText, fontScale);
       await page.evaluate(waitForStableRendering);
       await textObserver.evaluate(observer => observer.disconnect());
     }

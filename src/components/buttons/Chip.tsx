@@ -44,7 +44,8 @@ export function Chip({
 }: ChipProps) {
   const styles = useStyles();
   const haptics = useHaptics();
-  const color = selected ? 'accent' : 'textSecondary';
+  const enabledColor = selected ? 'accent' : 'textSecondary';
+  const color = dimmed ? 'textTertiary' : enabledColor;
   const isToggle = role !== 'button';
 
   function handlePress() {
@@ -59,14 +60,16 @@ export function Chip({
       aria-checked={isToggle ? selected : undefined}
       disabled={disabled}
       onPress={handlePress}
-      style={({ pressed }) => [
-        styles.target,
-        pressed && styles.pressed,
-        dimmed && styles.dimmed,
-        style,
-      ]}
+      style={({ pressed }) => [styles.target, pressed && styles.pressed, style]}
     >
-      <View style={[styles.surface, large && styles.large, selected && styles.selected]}>
+      <View
+        style={[
+          styles.surface,
+          large && styles.large,
+          selected && styles.selected,
+          dimmed && styles.dimmed,
+        ]}
+      >
         {leading}
         {icon && <Icon icon={icon} size={16} color={color} />}
         {!iconOnly && (
@@ -95,7 +98,6 @@ const useStyles = createStyles(({ colors, opacity, radius, sizes, spacing }) => 
     paddingVertical: 2,
   },
   pressed: { opacity: opacity.pressed },
-  dimmed: { opacity: opacity.disabled },
   surface: {
     minHeight: 32,
     flexDirection: 'row',
@@ -110,5 +112,6 @@ const useStyles = createStyles(({ colors, opacity, radius, sizes, spacing }) => 
   },
   large: { minHeight: 40 },
   selected: { backgroundColor: colors.accentContainer, borderColor: colors.accentContainer },
+  dimmed: { backgroundColor: colors.surfaceVariant, borderColor: colors.surfaceVariant },
   label: { flexShrink: 1 },
 }));

@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '../../theme';
+import { SnackbarAnchor } from '../feedback/SnackbarAnchor';
 
 const formScrollProps = {
   // Leaves space below the focused input for its error or hint.
@@ -67,7 +68,7 @@ export function FormFlatList<Item>(listProps: FlatListProps<Item>) {
 
 /** Holds a screen's main action below its scrolling content. */
 export function ScreenFooter({ children }: { children: ReactNode }) {
-  return <View style={useStyles().footer}>{children}</View>;
+  return <SnackbarAnchor style={useStyles().footer}>{children}</SnackbarAnchor>;
 }
 
 /** Returns the screen margins as the `contentContainerStyle` of a virtualised list. */

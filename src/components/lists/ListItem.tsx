@@ -209,7 +209,7 @@ const useStyles = createStyles(({ colors, opacity, sizes, spacing }) => ({
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.space8 },
   inlineCaption: { flexShrink: 0, marginLeft: 'auto' },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.space8 },
-  trailingInline: { maxWidth: '50%' },
+  trailingInline: { maxWidth: '50%', paddingVertical: spacing.space8 },
   trailingStacked: { marginTop: 2 },
   shrinkable: { flexShrink: 1, minWidth: 0 },
 }));

@@ -8,6 +8,7 @@ import {
   Button,
   EmptyState,
   ErrorBanner,
+  MaxFontScaleContext,
   SearchField,
   Section,
   Skeleton,
@@ -16,7 +17,7 @@ import {
 import type { DocumentCitation, KnowledgeBase } from '../../core';
 import { runTrialSearch, type TrialSearchResult } from '../../knowledge';
 import { useServices } from '../../state/hooks';
-import { createStyles } from '../../theme';
+import { createStyles, LARGE_FONT_SCALE } from '../../theme';
 import { PassageList } from './PassageList';
 import { SourceSheet } from './SourceSheet';
 
@@ -59,12 +60,14 @@ function TrialSearchForm({ knowledgeBase }: TrialSearchProps) {
           onSubmitEditing={submitQuestion}
           style={styles.field}
         />
-        <Button
-          label={t('search.submit')}
-          variant="tonal"
-          disabled={text.trim() === ''}
-          onPress={submitQuestion}
-        />
+        <MaxFontScaleContext value={LARGE_FONT_SCALE}>
+          <Button
+            label={t('search.submit')}
+            variant="tonal"
+            disabled={text.trim() === ''}
+            onPress={submitQuestion}
+          />
+        </MaxFontScaleContext>
       </View>
       {submission.question !== '' && (
         <TrialSearchResults

@@ -3,8 +3,8 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, View } from 'react-native';
 
-import { Button, SearchField } from '../../../components';
-import { createStyles } from '../../../theme';
+import { Button, MaxFontScaleContext, SearchField } from '../../../components';
+import { createStyles, LARGE_FONT_SCALE } from '../../../theme';
 
 const MAX_QUERY_LENGTH = 200;
 
@@ -46,13 +46,15 @@ export function SearchBar({ query, onChange }: SearchBarProps) {
         style={styles.field}
       />
       {isSearching && (
-        <Button
-          label={t('common:cancel')}
-          variant="text"
-          compact
-          onPress={cancelSearch}
-          style={styles.cancelButton}
-        />
+        <MaxFontScaleContext value={LARGE_FONT_SCALE}>
+          <Button
+            label={t('common:cancel')}
+            variant="text"
+            compact
+            onPress={cancelSearch}
+            style={styles.cancelButton}
+          />
+        </MaxFontScaleContext>
       )}
     </View>
   );
