@@ -27,7 +27,7 @@ export const sizes = {
 
 export const motion = { durationShort: 120, durationMedium: 200 };
 
-export const opacity = { pressed: 0.7, disabled: 0.45 };
+export const opacity = { pressed: 0.8, disabled: 0.45 };
 
 export const shadows = { floating: '0 6px 20px rgba(0, 0, 0, 0.24)' };
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, View } from 'react-native';
 
 import { useFormatters } from '../../i18n';
+import { CJK_RANGES } from '../../text';
 import { createStyles, useFontScale, useTheme } from '../../theme';
 import { Badge } from '../feedback/Badge';
 import { RowDivider } from '../lists/ListGroup';
@@ -39,6 +40,7 @@ export interface NumberFieldProps {
 }
 
 const DIGIT_WIDTH = 9;
+const CJK_CHARACTER_PATTERN = new RegExp(`[${CJK_RANGES}]`, 'gu');
 /** Extends the 22-high badge to a touch target of 48, the height of a one-line row. */
 const LABEL_PADDING = 13;
 /** The number pads of iOS have no minus sign. */
@@ -80,7 +82,7 @@ export function NumberField({
   const unsetText = placeholder ?? (optional ? t('number.auto') : '');
   const text = typedText ?? formatValue(value);
   const inputWidth =
-    Math.max((text || unsetText).length, 4) * DIGIT_WIDTH * fontScale + spacing.space16;
+    Math.max(countColumns(text || unsetText), 4) * DIGIT_WIDTH * fontScale + spacing.space16;
 
   // A value from the slider or from the caller replaces the typed text.
   const [previousValue, setPreviousValue] = useState(value);
@@ -166,6 +168,11 @@ export function NumberField({
       <FieldMessage error={message} />
     </View>
   );
+}
+
+/** A Chinese character is as wide as two digits. */
+function countColumns(text: string): number {
+  return text.length + (text.match(CJK_CHARACTER_PATTERN)?.length ?? 0);
 }
 
 interface DefaultBadgeProps {
