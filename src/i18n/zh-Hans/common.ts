@@ -25,7 +25,7 @@ export const common: typeof english = {
   secret: { show: '显示{{label}}', hide: '隐藏{{label}}' },
   number: {
     auto: '自动',
-    default: '默认 {{value}}',
+    default: '默认：{{value}}',
     restoreDefault: '{{label}}：恢复默认 {{value}}',
     slider: '{{label}}滑块',
     minimum: '请输入不小于 {{min, number}} 的数字。',
