@@ -140,3 +140,12 @@ test('clearSystemCaches empties the temporary directory', async () => {
 
   expect(readdirSync(directories.temporary)).toEqual([]);
 });
+
+test("clearSystemCaches deletes only the picker's directories from the caches", async () => {
+  writeContainerFile(`${directories.caches}/0F8FAD5B-D9CB-469F-A165-70867728950E/document`, 'text');
+  writeContainerFile(`${directories.caches}/Snapshots/screen.ktx`, 'image');
+
+  await fileSystem.clearSystemCaches();
+
+  expect(readdirSync(directories.caches)).toEqual(['Snapshots']);
+});

@@ -1,4 +1,5 @@
 import {
+  CachesDirectoryPath,
   copyFile,
   exists,
   getFSInfo,
@@ -14,6 +15,7 @@ import {
   type EncodingT,
 } from '@dr.pogodin/react-native-fs';
 import { fromUint8Array } from 'js-base64';
+import { validate as isUuid } from 'uuid';
 
 import type { ByteRange, FileEntry, FileSystem } from '../platform';
 import { createDirectory, getAbsolutePath, getParentPath } from './dataDirectory';
@@ -41,7 +43,7 @@ export const fileSystem: FileSystem = {
   getFreeByteCount: () => runFileOperation(async () => (await getFSInfo()).freeSpace),
   getFileUri: path => toFileUri(getAbsolutePath(path)),
   getAbsolutePath,
-  clearSystemCaches: () => runFileOperation(clearTemporaryDirectory),
+  clearSystemCaches: () => runFileOperation(deleteCachedCopies),
 };
 
 /**
@@ -100,8 +102,10 @@ async function listEntries(absolutePath: string): Promise<FileEntry[]> {
   }));
 }
 
-/** The OS uses this directory too, so an entry that cannot be deleted is not an error. */
-async function clearTemporaryDirectory(): Promise<void> {
-  const entries = await readDir(TemporaryDirectoryPath);
+/** The OS uses these directories too, so an entry that cannot be deleted is not an error. */
+async function deleteCachedCopies(): Promise<void> {
+  // The document picker passes each file through a cache directory that is named with a UUID.
+  const pickerEntries = (await readDir(CachesDirectoryPath)).filter(({ name }) => isUuid(name));
+  const entries = [...pickerEntries, ...(await readDir(TemporaryDirectoryPath))];
   await Promise.allSettled(entries.map(entry => unlink(entry.path)));
 }

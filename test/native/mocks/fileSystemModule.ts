@@ -39,6 +39,7 @@ function getStats(path: string) {
 export const fileSystemModule = {
   getConstants: () => ({
     DocumentDirectoryPath: directories.documents,
+    CachesDirectoryPath: directories.caches,
     TemporaryDirectoryPath: directories.temporary,
     FileTypeDirectory: 'directory',
     FileTypeRegular: 'file',
